@@ -1,0 +1,3 @@
+from dutyline.jobs.service import PeriodicTask
+
+PERIODIC_TASKS: list[PeriodicTask] = []

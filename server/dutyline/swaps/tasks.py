@@ -1,0 +1,4 @@
+from dutyline.jobs.service import JobType, PeriodicTask
+
+JOB_TYPES: list[JobType] = []
+PERIODIC_TASKS: list[PeriodicTask] = []

@@ -1,0 +1,53 @@
+"""Operations shared between migrations. Released migrations depend on their exact behaviour."""
+
+from typing import Any
+
+import sqlalchemy as sa
+from alembic import op
+
+
+def secure_table(table_name: str, privileges: str | None = None, **policies: str) -> None:
+    """Enable row-level security and grant `privileges` to the request role.
+
+    Each keyword of `policies` is a command (`all`, `select`, `insert`, `update` or `delete`), and
+    its value is the SQL condition that rows must satisfy.
+    """
+    op.execute(f"ALTER TABLE {table_name} ENABLE ROW LEVEL SECURITY")
+    if privileges:
+        op.execute(f"GRANT {privileges} ON {table_name} TO dutyline_request")
+    for command, condition in policies.items():
+        clause = "WITH CHECK" if command == "insert" else "USING"
+        op.execute(
+            f"CREATE POLICY {table_name}_{command} ON {table_name} "
+            f"FOR {command} TO dutyline_request {clause} ({condition})"
+        )
+
+
+def track_changes(table_name: str, record_type: str, owner_column: str = "user_id") -> None:
+    """Write every change of the table to its owner's change log as `record_type`."""
+    op.execute(
+        f"CREATE TRIGGER record_sync_change AFTER INSERT OR UPDATE OR DELETE ON {table_name} "
+        f"FOR EACH ROW EXECUTE FUNCTION record_sync_change('{record_type}', '{owner_column}')"
+    )
+
+
+def create_user_id_column(**options: Any) -> sa.Column[Any]:
+    return sa.Column(
+        "user_id", sa.Uuid, sa.ForeignKey("users.id", ondelete="CASCADE"), nullable=False, **options
+    )
+
+
+def create_timestamp_column(name: str) -> sa.Column[Any]:
+    return sa.Column(name, sa.DateTime(timezone=True), nullable=False, server_default=sa.func.now())
+
+
+def create_private_record_table(table_name: str, record_type: str, *items: Any) -> None:
+    """Create the table of a `UserRecord` that is synced and that only its owner can access."""
+    op.create_table(
+        table_name,
+        sa.Column("id", sa.Uuid, primary_key=True),
+        create_user_id_column(index=True),
+        *items,
+    )
+    secure_table(table_name, "SELECT, INSERT, UPDATE, DELETE", all="user_id = request_user_id()")
+    track_changes(table_name, record_type)
