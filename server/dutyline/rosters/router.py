@@ -1,3 +1,27 @@
-from fastapi import APIRouter
+import sys
+from uuid import UUID
 
-router = APIRouter(tags=["rosters"])
+from fastapi import APIRouter, UploadFile
+
+from dutyline.dependencies import UserContext
+from dutyline.rosters.import_schemas import RosterImportResponse
+from dutyline.rosters.import_service import create_import, find_import
+from dutyline.rosters.import_upload import UploadRoute
+
+# `UploadRoute` enforces the size limit in place of the application's `max_body_size`.
+router = APIRouter(tags=["rosters"], route_class=UploadRoute, max_body_size=sys.maxsize)
+
+
+@router.post("/roster/parse", status_code=202)
+async def start_roster_import(
+    context: UserContext, files: list[UploadFile]
+) -> RosterImportResponse:
+    """Queue one or more PDFs, of 20 MB in all, to be parsed as one roster."""
+    roster_import = await create_import(context, [await file.read() for file in files])
+    return RosterImportResponse.model_validate(roster_import)
+
+
+@router.get("/roster/parse/{import_id}")
+async def get_roster_import(context: UserContext, import_id: UUID) -> RosterImportResponse:
+    """Return an import's progress or result. An import is kept for an hour."""
+    return RosterImportResponse.model_validate(await find_import(context, import_id))

@@ -1,4 +1,7 @@
-from dutyline.jobs.service import JobType, PeriodicTask
+from datetime import timedelta
 
-JOB_TYPES: list[JobType] = []
-PERIODIC_TASKS: list[PeriodicTask] = []
+from dutyline.jobs.service import PeriodicTask
+from dutyline.rosters.import_service import PARSE_JOB, purge_old_imports
+
+JOB_TYPES = [PARSE_JOB]
+PERIODIC_TASKS = [PeriodicTask("purge_old_imports", purge_old_imports, timedelta(minutes=10))]
