@@ -179,3 +179,22 @@ async def test_purge_deletes_imports_after_an_hour(
         await purge_old_imports(session)
 
     assert (await get_import(client, driver, roster_import.id)).status_code == expected_status_code
+
+
+async def test_finished_import_has_the_rows_and_page_counts(client, driver):
+    import_id = await upload_sample(client, driver)
+
+    await run_parse_job(import_id)
+
+    body = (await get_import(client, driver, import_id)).json()
+    assert (body["status"], body["parsed_page_count"], body["page_count"]) == ("succeeded", 2, 2)
+    assert body["result"]["rows"][1]["sign_on"] == "08:03"
+
+
+async def test_unreadable_file_fails_with_its_cause(client, driver):
+    import_id = await upload_sample(client, driver, "unreadable-password")
+
+    await run_parse_job(import_id)
+
+    body = (await get_import(client, driver, import_id)).json()
+    assert (body["status"], body["error_code"]) == ("failed", "password_protected")

@@ -1,0 +1,37 @@
+"""The codes that rosters print in place of a shift."""
+
+import re
+
+SPARE = "SPARE"
+
+# Matched against the text in lower case, without spaces or punctuation.
+CODE_PATTERNS = {
+    "RDO": r"rdo\d?|rostered(?:day)?off",
+    "ADO": r"ado|(?:accrued|additional|allocated)dayoff",
+    "OFF": r"off|dayoff|offduty|offday|do|o|x+|r|rd|rest|restday|free|nil|none|nw|notworking|nowork"
+    r"|noduty|noshift|notrostered|bookoff|blank|[bceps]do|dil|toil|dayinlieu|ph|publicholiday",
+    "LEAVE": r"al|lsl|lwop|hols?|holidays?|(?:on|annual|longservice|personal)?leave",
+    SPARE: r"(?:am|pm|early|late|day)?(?:spare|standby|relief|cover|reserve)"
+    r"(?:am|pm|early|late|duty|shift|driver)?|sp|spr|sb|sby|stby|stdby|rel|res"
+    r"|asreq(?:uired|d)?|ar|asdirected|oncall|avail(?:able)?",
+}
+CODE_PATTERN = re.compile(
+    "|".join(f"(?P<{code}>{source})" for code, source in CODE_PATTERNS.items())
+)
+PUNCTUATION = re.compile(r"[\s./()*:-]")
+PLACEHOLDER = re.compile(r"[\s.:/*_•·-]*|n/?a|nil|none", re.IGNORECASE)
+# Text that makes the values beside it uncertain.
+DOUBT_PATTERN = re.compile(
+    r"\?|\b(?:tb[acd]|to\sbe\s\w+|cancel\w*|cxl|void|deleted|withdrawn|amended|revised|approx\w*)\b",
+    re.IGNORECASE,
+)
+
+
+def parse_day_code(text: str) -> str | None:
+    match = CODE_PATTERN.fullmatch(PUNCTUATION.sub("", text.lower()))
+    return match.lastgroup if match else None
+
+
+def is_placeholder(text: str) -> bool:
+    """Return whether `text` is empty or a mark, such as a dash, that stands for an empty cell."""
+    return PLACEHOLDER.fullmatch(text) is not None

@@ -1,0 +1,236 @@
+"""Reads a cell that mixes times, meals, routes, a duty number and codes, as a grid's cells do."""
+
+import re
+from dataclasses import dataclass, field
+from itertools import pairwise
+
+from dutyline.rosters.parser.codes import DOUBT_PATTERN, SPARE, is_placeholder, parse_day_code
+from dutyline.rosters.parser.shifts import MAX_SHIFT_MINUTES, DayValues, Span
+from dutyline.rosters.parser.times import (
+    ANY_TIME,
+    CLOCK_TIME,
+    COMPACT_TIME,
+    RANGE_SEPARATOR,
+    advance_past,
+    parse_time,
+)
+
+MIN_UNLABELLED_SHIFT_MINUTES = 150
+MAX_MEAL_MINUTES = 119
+# Paid time differs from the spread by at most the unpaid breaks or a minimum engagement.
+MAX_UNPAID_MINUTES = 6 * 60
+MAX_MAKE_UP_MINUTES = 60
+
+IDENTIFIER = r"[a-z]{0,4}\d{1,5}[a-z]{0,2}(?![\w:]|\.\d|\s?-\s?\d{3})"
+ROUTE_SEPARATOR = r"\s*[,/;&+]\s*"
+NOT_A_RANGE_START = rf"(?![\w:.]|{RANGE_SEPARATOR}\d)"
+# The first alternative that matches at a position wins.
+TOKEN_SOURCES = {
+    "range": rf"(?P<start>{CLOCK_TIME})"
+    rf"(?:{RANGE_SEPARATOR}|\s?/\s?(?={CLOCK_TIME}{NOT_A_RANGE_START}))(?P<end>{CLOCK_TIME})",
+    "compact_range": rf"(?!\d{{3}}\W+\d{{3}}\b)(?P<compact_start>{COMPACT_TIME}){RANGE_SEPARATOR}"
+    rf"(?P<compact_end>{COMPACT_TIME})(?!-\d{{3}})",
+    "routes": rf"(?:routes?|rtes?|rts?|svc|r(?=:))(?![a-z])[.:]*\s*"
+    rf"(?P<route_list>\w+(?:{ROUTE_SEPARATOR}\w+(?![\w:]|\.\d)| {IDENTIFIER})*)",
+    "duty": rf"(?:(?:duty|shift|run|job|turn|dty)(?:\sno)?[.:\s#]*|#)(?P<duty_number>{IDENTIFIER})",
+    "duration": r"(?:hrs|hours|paid|total|spread|work(?:ed)?)[.:\s]*\d+(?:[:.h]\d+)?(?![\d:.]|\s?-)"
+    r"|\d\d?(?:[:.]\d\d?)?\s?(?:w|h|hrs?|hours)\b|\d\d?h\s?\d\d?m\b|\d+\s?m(?:ins?|inutes)\b"
+    r"|(?<=\()\d\d?[:.]\d\d?(?=\))|\d\d?\.\d(?!\w)",
+    "break_label": r"(?:meal\sbreak|meals?|break|brk|crib|lunch|m/?b|unpaid)(?![a-z])"
+    rf"|[mb](?=:?\s?{ANY_TIME}{RANGE_SEPARATOR}\d)",
+    "labelled_time": r"(?:(?:sign|book|s)[\s/-]?)?(?:on|off|start|finish|fin|end)[.:\s]*"
+    rf"(?P<label_value>{ANY_TIME})(?!{RANGE_SEPARATOR}\d)",
+    "damaged_range": rf"(?P<valid_start>{ANY_TIME})\s?-(?!\s?{ANY_TIME}{RANGE_SEPARATOR}\d)"
+    rf" ?(?P<damaged_end>[\w:.?]{{3,}}|$|(?=\n))"
+    rf"|(?P<damaged_start>[\w:.?]{{3,}}) ?- ?(?P<valid_end>{ANY_TIME})(?!{RANGE_SEPARATOR}\d)",
+    "time": CLOCK_TIME,
+    "list": rf"{IDENTIFIER}(?:\s*,\s*{IDENTIFIER})+|{IDENTIFIER}(?:\s/\s{IDENTIFIER})+",
+    "identifier": rf"{IDENTIFIER}(?:[/-]\w{{1,2}}\b)?",
+    "word": r"[^\s,;()\[\]@&+-]+",
+}
+TOKEN_PATTERN = re.compile(
+    "|".join(f"(?P<{name}>{source})" for name, source in TOKEN_SOURCES.items()), re.IGNORECASE
+)
+DAMAGED_TIME = re.compile(r"\d\S*[:.]\w|\w[:.]\S*\d|^(?=.*\d.*\d)[\dOoIl]{4}$")
+COMPACT_NUMBER = re.compile(r"\d{4}")
+ROUTE_LABEL = re.compile(r"(?:routes?|rtes?|rts?|and|-)[.:]?", re.IGNORECASE)
+LOCATION_PREFIX = re.compile(r"(?:at|in)\b\s*", re.IGNORECASE)
+
+
+def split_routes(text: str) -> list[str]:
+    """Split a list of routes. Spaces separate numbered routes, but not the words of a name."""
+    routes: list[str] = []
+    for item in re.split(ROUTE_SEPARATOR, text):
+        names = [name for name in item.split() if not ROUTE_LABEL.fullmatch(name)]
+        are_numbered = all(any(map(str.isdigit, name)) for name in names)
+        routes += names if are_numbered else [" ".join(names)]
+    return routes
+
+
+def get_length(start_text: str, end_text: str) -> int | None:
+    start, end = parse_time(start_text), parse_time(end_text)
+    return None if start is None or end is None else advance_past(end, start) - start
+
+
+def is_plausible_shift(start_text: str, end_text: str) -> bool:
+    length = get_length(start_text, end_text) or 0
+    return MIN_UNLABELLED_SHIFT_MINUTES <= length <= MAX_SHIFT_MINUTES
+
+
+def is_duration_of(text: str, start_text: str, end_text: str) -> bool:
+    """Return whether `text`, as hours and minutes or as decimal hours, could be the paid time."""
+    spread = get_length(start_text, end_text)
+    is_decimal = re.fullmatch(r"\d+\.\d\d", text)
+    minutes = float(text) * 60 if is_decimal else parse_time(text)
+    if spread is None or minutes is None:
+        return False
+    return spread - MAX_UNPAID_MINUTES <= minutes <= spread + MAX_MAKE_UP_MINUTES
+
+
+@dataclass
+class FreeTextReader:
+    values: DayValues
+    # True in a meal column, where every range is a break.
+    has_only_breaks: bool = False
+    # True when the table prints routes with no "Rt" before them.
+    has_unlabelled_routes: bool = False
+    expects_break: bool = False
+    # The break whose location the next words would give.
+    open_break: Span | None = None
+    location_words: list[str] = field(default_factory=list)
+    times: list[str] = field(default_factory=list)
+    identifiers: list[str] = field(default_factory=list)
+    unknown_words: list[str] = field(default_factory=list)
+    known_texts: list[str] = field(default_factory=list)
+
+    def read(self, text: str) -> str:
+        """Add what `text` holds to `values`. Return it without words that could be a name."""
+        if code := parse_day_code(text):
+            self.values.day_code = code
+            return text
+        if doubt := DOUBT_PATTERN.search(text):
+            self.known_texts.append(doubt[0])
+        span_count = len(self.values.spans)
+        for token in TOKEN_PATTERN.finditer(text):
+            self.read_token(token)
+        self.close_break()
+        self.read_loose_values(text)
+        spans = self.values.spans[span_count:]
+        if doubt and not any(doubt[0] in span.text for span in spans):
+            self.values.flag("breaks" if self.has_only_breaks else "day", "unreadable", doubt[0])
+        elif self.values.is_blank and not self.has_only_breaks and not is_placeholder(text):
+            self.known_texts += self.unknown_words if len(self.unknown_words) == 1 else []
+            self.values.flag("day", "unreadable", " ".join(self.known_texts))
+        return " ".join(dict.fromkeys(self.known_texts))
+
+    def read_token(self, token: re.Match[str]) -> None:
+        kind, text = token.lastgroup, token[0]
+        if kind == "word" and not DAMAGED_TIME.search(text):
+            self.read_word(text)
+            return
+        self.known_texts.append(text)
+        if kind in ("range", "compact_range", "damaged_range"):
+            start = (
+                token["start"]
+                or token["compact_start"]
+                or token["valid_start"]
+                or token["damaged_start"]
+            )
+            end = token["end"] or token["compact_end"] or token["valid_end"] or token["damaged_end"]
+            self.add_span(start, end)
+            return
+        is_break_value = self.expects_break or self.has_only_breaks
+        self.close_break()
+        self.expects_break = kind == "break_label" or (self.expects_break and kind == "time")
+        if kind in ("routes", "list"):
+            self.values.routes += split_routes(token["route_list"] or text)
+        elif kind == "duty":
+            self.values.duty_number = token["duty_number"]
+        elif kind == "word":
+            self.values.flag("breaks" if is_break_value else "day", "unreadable", text)
+        elif kind in ("time", "identifier") and is_break_value:
+            self.read_break_time(text)
+        elif kind in ("time", "labelled_time"):
+            self.times.append(token["label_value"] or text)
+        elif kind == "identifier":
+            self.identifiers.append(text)
+
+    def read_word(self, text: str) -> None:
+        code = parse_day_code(text) if len(text) > 2 else None
+        if code:
+            self.values.day_code = code
+            self.known_texts.append(text)
+        elif self.open_break or self.expects_break or self.has_only_breaks:
+            self.location_words += [text] if any(map(str.isalpha, text)) else []
+        else:
+            self.unknown_words.append(text)
+
+    def add_span(self, start: str, end: str) -> None:
+        if self.open_break:
+            self.close_break()
+        span = Span(start, end, is_break=self.expects_break or self.has_only_breaks)
+        self.values.spans.append(span)
+        self.open_break = span if span.is_break else None
+        self.expects_break = False
+
+    def close_break(self) -> None:
+        if self.open_break:
+            self.open_break.location = LOCATION_PREFIX.sub("", " ".join(self.location_words))
+        self.open_break, self.location_words = None, []
+
+    def read_break_time(self, text: str) -> None:
+        """Read a meal time that is not part of a range. A meal's length alone is not a break."""
+        last = self.values.spans[-1] if self.values.spans else None
+        if last and last.is_break and not last.end:
+            last.end, self.expects_break = text, False
+        elif (parse_time(text) or 0) > MAX_MEAL_MINUTES:
+            self.values.spans.append(Span(text, "", is_break=True))
+            self.expects_break = True
+        else:
+            self.expects_break = False
+
+    def read_loose_values(self, text: str) -> None:
+        """Decide which of the unpaired numbers are times, a duration, the duty and routes."""
+        pieces = [span for span in self.values.spans if not span.is_break]
+        if not pieces and not self.times:
+            self.find_compact_times()
+        if pieces:
+            for time in self.times:
+                if not is_duration_of(time, pieces[0].start, pieces[-1].end):
+                    self.values.flag("day", "unreadable", time)
+        elif self.times:
+            self.pair_times()
+        last_line = text.rpartition("\n")[2]
+        if (
+            self.has_unlabelled_routes
+            and self.values.spans
+            and self.identifiers[-1:] == [last_line]
+        ):
+            self.values.routes.append(self.identifiers.pop())
+        if self.identifiers and not self.values.duty_number:
+            self.read_duty_number()
+
+    def find_compact_times(self) -> None:
+        """Take two of the four-digit numbers as times, if only one neighbouring pair can be."""
+        numbers = [text for text in self.identifiers if COMPACT_NUMBER.match(text)]
+        pairs = [pair for pair in pairwise(numbers) if is_plausible_shift(*pair)]
+        if len(numbers) == 3 and numbers[0].startswith("0"):
+            pairs = [pair for pair in pairs if pair[0] == numbers[0]]
+        if len(pairs) == 1 and len(numbers) <= 3:
+            self.times = list(pairs[0])
+            for text in self.times:
+                self.identifiers.remove(text)
+
+    def pair_times(self) -> None:
+        times = self.times
+        if len(times) % 2 and len(times) > 1 and is_duration_of(times[-1], times[0], times[-2]):
+            times = times[:-1]
+        for index in range(0, len(times), 2):
+            self.values.spans.append(Span(times[index], "".join(times[index + 1 : index + 2])))
+
+    def read_duty_number(self) -> None:
+        numbers = [text for text in self.identifiers if text.isdigit()]
+        if len(self.identifiers) > 1 and not self.values.spans:
+            self.values.flag("day", "unreadable", " ".join(self.identifiers))
+        elif numbers or self.values.day_code != SPARE:
+            self.values.duty_number = (numbers or self.identifiers)[0]

@@ -1,0 +1,241 @@
+"""Finds table headers, which may wrap or have two tiers, and turns them into columns."""
+
+import re
+from collections import Counter
+from dataclasses import dataclass
+from itertools import pairwise
+from operator import attrgetter
+
+from dutyline.rosters.parser.codes import parse_day_code
+from dutyline.rosters.parser.dates import DayName, parse_day_name
+from dutyline.rosters.parser.lines import Phrase, TextLine, create_phrase
+from dutyline.rosters.parser.roles import (
+    TIME_ROLES,
+    Column,
+    Role,
+    assign_roles,
+    find_role,
+    is_header_phrase,
+)
+
+MIN_DAY_COLUMN_COUNT = 3
+# The space between two lines of one header, as a fraction of the line height.
+MAX_HEADER_LINE_GAP = 1.8
+WEEKDAY_INITIALS = "MTWTFSS"
+
+VALUE_PATTERN = re.compile(r"\d:\d\d|(?<![\d.])\d\d?\.\d\d(?![\d.])|^\d{3,4}(?:$| ?- ?\d{3})")
+WEEK_GROUP_PATTERN = re.compile(r"(?:week|wk)\s?(?:\d|[ab]|one|two)\b.*", re.IGNORECASE)
+YEAR_PATTERN = re.compile(r"20\d\d")
+# Neighbours that one space separates in a fixed-width report, and that never form one title.
+SEPARATE_TITLES = re.compile(r"(?:line|week) day|day (?:duty|shift)|on off|off on|start finish")
+
+DayPhrase = tuple[Phrase, DayName]
+
+
+@dataclass
+class Header:
+    columns: list[Column]
+    # The range of the page's lines that the header occupies.
+    start_index: int
+    end_index: int
+
+
+def split_titles(phrase: Phrase) -> list[Phrase]:
+    groups = [[phrase.words[0]]]
+    for previous, word in pairwise(phrase.words):
+        pair = (previous.text, word.text)
+        are_weekdays = all(text.isalpha() and parse_day_name(text) for text in pair)
+        if are_weekdays or SEPARATE_TITLES.fullmatch(" ".join(pair).lower()):
+            groups.append([])
+        groups[-1].append(word)
+    return [create_phrase(group) for group in groups]
+
+
+def find_day_phrases(phrases: list[Phrase]) -> list[DayPhrase]:
+    """Return the day titles of a grid's header line, or nothing for any other line."""
+    initials = [phrase for phrase in phrases if re.fullmatch(r"[MTWFS][a-z]?", phrase.text)]
+    sequence = "".join(phrase.text[0] for phrase in initials)
+    if len(initials) >= 7 and (first_weekday := (WEEKDAY_INITIALS * 5).find(sequence)) >= 0:
+        weekdays = enumerate(initials, start=first_weekday)
+        return [(phrase, DayName(weekday % 7, None)) for weekday, phrase in weekdays]
+    days = [(phrase, name) for phrase in phrases if (name := parse_day_name(phrase.text))]
+    return days if len({name for _, name in days}) >= MIN_DAY_COLUMN_COUNT else []
+
+
+def is_day_number_line(phrases: list[Phrase]) -> bool:
+    """Recognise the days of the month, or the years, under a grid's weekdays."""
+    numbers = [int(phrase.text) for phrase in phrases if phrase.text.isdecimal()]
+    if len(numbers) < 7:
+        return False
+    are_years = all(YEAR_PATTERN.fullmatch(str(number)) for number in numbers)
+    are_days = len(numbers) % 7 == 0 and all(b in (a + 1, 1) for a, b in pairwise(numbers))
+    return are_days or (are_years and max(numbers) - min(numbers) <= 1)
+
+
+def count_titles(line: TextLine) -> int:
+    """Return the number of recognised titles in a line that could belong to a header, else 0."""
+    if any(VALUE_PATTERN.search(phrase.text) for phrase in line.phrases):
+        return 0
+    phrases = [title for phrase in line.phrases for title in split_titles(phrase)]
+    if day_phrases := find_day_phrases(phrases):
+        return len(day_phrases)
+    if any(parse_day_name(phrase.text) for phrase in phrases):
+        return 0
+    titles = [phrase.text for phrase in phrases if is_header_phrase(phrase.text)]
+    if all(parse_day_code(title) for title in titles):
+        return 0
+    return len(titles) if len(titles) * 3 >= len(phrases) else 0
+
+
+def completes_titles(line: TextLine, line_above: TextLine) -> bool:
+    """Recognise a wrapped "Off" or piece number, which would otherwise look like a value."""
+    for phrase in line.phrases:
+        above = [other for other in line_above.phrases if other.overlaps_horizontally(phrase)]
+        title = f"{above[0].text} {phrase.text}" if above else ""
+        if not re.fullmatch(
+            r"(sign|book|time|clock) off|(start|finish|end|on|off) \d", title.lower()
+        ):
+            return False
+    return True
+
+
+def are_adjacent(upper: TextLine, lower: TextLine) -> bool:
+    height = min(upper.height, lower.height)
+    is_same_size = max(upper.height, lower.height) < 1.5 * height
+    return is_same_size and lower.top - upper.bottom < MAX_HEADER_LINE_GAP * height
+
+
+def is_upper_tier(line: TextLine, lower: TextLine, title_count: int) -> bool:
+    """Tell the top of a wrapped title from a heading such as "Line 1" above the table."""
+    if len(line.phrases) > 1:
+        return title_count > 0
+    is_heading = line.left <= lower.left + line.height or WEEK_GROUP_PATTERN.fullmatch(line.text)
+    is_touching = lower.top - line.bottom < line.height / 2
+    return title_count > 0 and (not is_heading or (is_touching and line.text.isalpha()))
+
+
+def stack_titles(phrases: list[Phrase]) -> list[Column]:
+    """Join the phrases above one another, from the bottom up, into column titles."""
+    columns: list[Column] = []
+    for phrase in sorted(phrases, key=attrgetter("top"), reverse=True):
+        below = [column for column in columns if column.overlaps_horizontally(phrase)]
+        for column in below:
+            column.title = f"{phrase.text} {column.title}"
+            column.top = phrase.top
+        if not below:
+            columns.append(
+                Column(phrase.left, phrase.right, phrase.top, phrase.bottom, phrase.text)
+            )
+    columns.sort(key=attrgetter("left"))
+
+    # A title centred over a start and a finish column may overlap neither.
+    for first, parent, second in list(zip(columns, columns[1:], columns[2:], strict=False)):
+        child_roles = (find_role(first.title), find_role(second.title))
+        if child_roles == (Role.START, Role.FINISH) and parent.center_y < min(
+            first.top, second.top
+        ):
+            first.title = f"{parent.title} {first.title}"
+            second.title = f"{parent.title} {second.title}"
+            columns.remove(parent)
+    return columns
+
+
+def combine_day_lines(day_lines: list[list[DayPhrase]]) -> list[DayPhrase]:
+    """Pair a line of weekdays with a line of dates."""
+    days = max(day_lines, key=len)
+    for other_days in day_lines:
+        if len(other_days) == len(days):
+            days = [
+                (
+                    phrase,
+                    DayName(
+                        other.weekday if name.weekday is None else name.weekday,
+                        name.date or other.date,
+                    ),
+                )
+                for (phrase, name), (_, other) in zip(days, other_days, strict=True)
+            ]
+    return days
+
+
+def build_grid_columns(days: list[DayPhrase], columns: list[Column]) -> list[Column]:
+    title_counts = Counter(column.title.lower() for column in columns)
+    sub_columns = [column for column in columns if title_counts[column.title.lower()] >= len(days)]
+    if sub_columns:
+        sub_columns = trim_sub_columns(sub_columns, len(days))
+        group_size = len(sub_columns) // len(days)
+        groups = [sub_columns[index * group_size :][:group_size] for index in range(len(days))]
+        for group in groups:
+            assign_roles(group)
+    else:
+        groups = [
+            [Column(phrase.left, phrase.right, phrase.top, phrase.bottom, phrase.text, Role.SHIFT)]
+            for phrase, _ in days
+        ]
+    for day_number, (group, (_, day_name)) in enumerate(zip(groups, days, strict=True)):
+        for column in group:
+            column.day_number, column.day_name = day_number, day_name
+    day_columns = [column for group in groups for column in group]
+    other_columns = [
+        column for column in columns if not any(map(column.overlaps_horizontally, day_columns))
+    ]
+    assign_roles(other_columns)
+    return sorted(other_columns + day_columns, key=attrgetter("left"))
+
+
+def trim_sub_columns(sub_columns: list[Column], day_count: int) -> list[Column]:
+    """Drop a line's own column, such as "Hours" at the end, whose title the days also use."""
+    extra_count = len(sub_columns) % day_count
+    return sub_columns[: len(sub_columns) - extra_count]
+
+
+def build_columns(lines: list[TextLine]) -> list[Column] | None:
+    """Return the columns that the header lines describe, or None if they head no roster table."""
+    day_lines = []
+    titles = []
+    for line in lines:
+        phrases = [title for phrase in line.phrases for title in split_titles(phrase)]
+        if day_phrases := find_day_phrases(phrases):
+            day_lines.append(day_phrases)
+        day_titles = [phrase for phrase, _ in day_phrases]
+        titles += [phrase for phrase in phrases if phrase not in day_titles]
+    if day_lines:
+        titles = [
+            title
+            for title in titles
+            if not title.text.isdecimal() and not WEEK_GROUP_PATTERN.fullmatch(title.text)
+        ]
+        return build_grid_columns(combine_day_lines(day_lines), stack_titles(titles))
+    columns = stack_titles(titles)
+    assign_roles(columns)
+    roles = {column.role for column in columns}
+    has_day = bool(roles & {Role.DAY, Role.DATE})
+    has_duty = Role.DUTY in roles
+    has_times = bool(roles & (TIME_ROLES | {Role.DURATION}))
+    return columns if has_day + has_duty + has_times >= 2 else None
+
+
+def find_headers(lines: list[TextLine]) -> list[Header]:
+    title_counts = [count_titles(line) for line in lines]
+    headers: list[Header] = []
+    for index, title_count in enumerate(title_counts):
+        min_index = headers[-1].end_index if headers else 0
+        if title_count < 2 or index < min_index:
+            continue
+        start, end = index, index + 1
+        while (
+            start > min_index
+            and are_adjacent(lines[start - 1], lines[start])
+            and is_upper_tier(lines[start - 1], lines[index], title_counts[start - 1])
+        ):
+            start -= 1
+        while end < len(lines) and are_adjacent(lines[end - 1], lines[end]):
+            line = lines[end]
+            is_title_line = title_counts[end] and not WEEK_GROUP_PATTERN.fullmatch(line.text)
+            is_wrapped_title = any(completes_titles(line, above) for above in lines[start:end])
+            if not (is_title_line or is_wrapped_title or is_day_number_line(line.phrases)):
+                break
+            end += 1
+        if columns := build_columns(lines[start:end]):
+            headers.append(Header(columns, start, end))
+    return headers

@@ -1,0 +1,112 @@
+"""Assembles the parse result from the tables."""
+
+from math import ceil
+from typing import Any
+
+from dutyline.rosters.parser.dated import collect_dated_days, fill_weekdays_from_dates, is_dated
+from dutyline.rosters.parser.duties import DutyIndex, apply_duty, index_duties, is_duty_entry
+from dutyline.rosters.parser.entries import RowEntry, read_entries
+from dutyline.rosters.parser.errors import RosterParseError
+from dutyline.rosters.parser.result import ParsedRotation, ParsedRow, ParseResult
+from dutyline.rosters.parser.roster_lines import RosterLine, group_lines
+from dutyline.rosters.parser.rotations import count_lines, find_stated_ranges, split_rotations
+from dutyline.rosters.parser.shifts import DayValues, resolve_shift
+from dutyline.rosters.parser.tables import Table
+
+MAX_LINE_COUNT = 500
+MAX_DAYS_PER_LINE = 14
+# Blank days that are rarer than this, relative to coded days off, are omissions.
+MIN_BLANK_DAY_OFF_RATIO = 0.12
+
+
+def create_row(values: DayValues, weekday: int, duties: DutyIndex, **key: Any) -> ParsedRow:
+    apply_duty(values, weekday, duties)
+    shift = resolve_shift(values)
+    return ParsedRow(
+        **key,
+        sign_on=shift.sign_on,
+        sign_off=shift.sign_off,
+        breaks=shift.breaks,
+        routes=values.routes,
+        duty_number=values.duty_number,
+        day_code=values.day_code,
+        needs_review=bool(values.reasons),
+        review_reasons=values.reasons,
+        source_text=values.source_text,
+    )
+
+
+def flag_rare_blank_days(days: list[DayValues]) -> None:
+    blank_days = [values for values in days if values.is_blank]
+    if len(blank_days) < MIN_BLANK_DAY_OFF_RATIO * sum(bool(values.day_code) for values in days):
+        for values in blank_days:
+            values.flag("day", "missing")
+
+
+def fill_unlisted_days(lines: list[RosterLine], days_per_line: int) -> None:
+    """Add the days that lines omit: days off if the roster never lists those, else doubts."""
+    listed_indexes = {index for line in lines for index in line.days}
+    lists_days_off = any(
+        values.is_blank or (values.day_code and not values.spans)
+        for line in lines
+        for values in line.days.values()
+    )
+    for line in lines:
+        is_overlong = max(line.days) >= days_per_line
+        for index in range(days_per_line):
+            is_omitted = index not in line.days and index in listed_indexes and lists_days_off
+            values = line.days.setdefault(index, DayValues())
+            if is_omitted or is_overlong:
+                values.flag("day", "conflicting" if is_overlong else "missing")
+
+
+def build_rotating_roster(
+    entries: list[RowEntry], duties: DutyIndex, captions: list[str]
+) -> ParseResult:
+    fill_weekdays_from_dates(entries, captions)
+    lines, first_weekday = group_lines(entries)
+    if len(lines) > MAX_LINE_COUNT:
+        raise RosterParseError("too_large")
+    week_counts = sorted(ceil((max(line.days) + 1) / 7) for line in lines)
+    days_per_line = min(7 * week_counts[len(week_counts) // 2], MAX_DAYS_PER_LINE)
+    fill_unlisted_days(lines, days_per_line)
+    stated_ranges = find_stated_ranges(captions)
+    rotations = split_rotations(lines, stated_ranges)
+    return ParseResult(
+        kind="rotating",
+        first_weekday=first_weekday,
+        days_per_line=days_per_line,
+        rotations=[
+            ParsedRotation(name=rotation.name, line_count=count_lines(rotation, stated_ranges))
+            for rotation in rotations
+        ],
+        rows=[
+            create_row(
+                line.days[day_index],
+                (first_weekday + day_index) % 7,
+                duties,
+                rotation_index=rotation_index,
+                line_label=line.label,
+                day_index=day_index,
+            )
+            for rotation_index, rotation in enumerate(rotations)
+            for line in rotation.lines
+            for day_index in range(days_per_line)
+        ],
+    )
+
+
+def build_roster(tables: list[Table], captions: list[str]) -> ParseResult:
+    all_entries = read_entries(tables)
+    has_lines = any(entry.is_grid or entry.label for entry in all_entries)
+    duties = index_duties([entry for entry in all_entries if is_duty_entry(entry, has_lines)])
+    entries = [entry for entry in all_entries if not is_duty_entry(entry, has_lines)]
+    days = [day.values for entry in entries for day in entry.days]
+    if not any(values.spans or values.duty_number for values in days):
+        raise RosterParseError("no_roster")
+    flag_rare_blank_days(days)
+    if not is_dated(entries):
+        return build_rotating_roster(entries, duties, captions)
+    dated_days = sorted(collect_dated_days(entries, captions).items())
+    rows = [create_row(values, day.weekday(), duties, date=day) for day, values in dated_days]
+    return ParseResult(kind="dated", rows=rows)

@@ -1,0 +1,149 @@
+"""Groups a table's lines of text into rows, each around one key: a day, a line or a duty."""
+
+import re
+from bisect import bisect_left
+from dataclasses import dataclass
+from itertools import pairwise
+from typing import Literal, NamedTuple
+
+from dutyline.rosters.parser.dates import find_weekdays, parse_day_name
+from dutyline.rosters.parser.geometry import Rule
+from dutyline.rosters.parser.lines import TextLine
+from dutyline.rosters.parser.roles import VALUE_ROLES, Column, Role, find_role
+from dutyline.rosters.parser.times import TIME_PATTERN
+from dutyline.rosters.parser.words import Word
+
+MAX_KEY_LINE_COUNT = 3
+GAP_TOLERANCE = 0.6
+# The space between two lines of one unruled row, as a fraction of the line height.
+MAX_ROW_LINE_GAP = 0.9
+
+LABEL_PATTERN = re.compile(
+    r"(?:[a-z]+[ .-]*)?#?\d{1,5}(?:[a-z]|[/-]\w{1,3})?[.*]?|[a-z]", re.IGNORECASE
+)
+
+Alignment = Literal["top", "middle", "bottom"]
+
+
+@dataclass(slots=True)
+class BodyLine:
+    line: TextLine
+    words_by_column: list[list[Word]]
+
+    def get_text(self, column_index: int) -> str:
+        return " ".join([word.text for word in self.words_by_column[column_index]])
+
+
+class LineRange(NamedTuple):
+    start: int
+    end: int
+
+
+def find_key_column(columns: list[Column]) -> int | None:
+    """Return the index of the column that has exactly one value in each row."""
+    is_grid = any(column.day_number is not None for column in columns)
+    key_roles = (
+        [Role.WEEK, Role.LINE, Role.DATE, Role.NAME]
+        if is_grid
+        else [Role.DATE, Role.DAY, Role.DUTY]
+    )
+    roles = [column.role if column.day_number is None else None for column in columns]
+    if not is_grid and Role.DAY in roles and Role.LINE in roles:
+        return roles.index(Role.DAY)
+    return next((roles.index(role) for role in key_roles if role in roles), None)
+
+
+def has_times(line: BodyLine, columns: list[Column]) -> bool:
+    return any(
+        TIME_PATTERN.search(line.get_text(index))
+        for index, column in enumerate(columns)
+        if column.role in VALUE_ROLES
+    )
+
+
+def is_key(line: BodyLine, columns: list[Column], key_index: int) -> bool:
+    """Return whether the line starts a row. A misprinted key does, if values are beside it."""
+    text = line.get_text(key_index)
+    role = columns[key_index].role
+    if role in (Role.DAY, Role.DATE):
+        is_known = bool(parse_day_name(text) or (len(text.split()) <= 3 and find_weekdays(text)))
+    else:
+        is_known = LABEL_PATTERN.fullmatch(text) is not None
+    is_label_prefix = text.isalpha() and role is not Role.DUTY and find_role(text) is role
+    filled_count = sum(bool(words) for words in line.words_by_column)
+    has_values = has_times(line, columns) or filled_count > len(columns) / 2
+    return is_known or (has_values and not is_label_prefix)
+
+
+def find_keys(lines: list[BodyLine], columns: list[Column], key_index: int) -> list[LineRange]:
+    """Return the lines that each row's key occupies. A date may wrap."""
+    indexes = [index for index, line in enumerate(lines) if line.words_by_column[key_index]]
+    can_wrap = columns[key_index].role in (Role.DAY, Role.DATE)
+    keys = []
+    while indexes:
+        texts = [lines[index].get_text(key_index) for index in indexes[:MAX_KEY_LINE_COUNT]]
+        counts = range(len(texts), 1, -1) if can_wrap else []
+        line_count = next((count for count in counts if parse_day_name(" ".join(texts[:count]))), 1)
+        if line_count > 1 or is_key(lines[indexes[0]], columns, key_index):
+            keys.append(LineRange(indexes[0], indexes[line_count - 1] + 1))
+        del indexes[:line_count]
+    return keys
+
+
+@dataclass
+class RowSplitter:
+    """Splits consecutive body lines. Gap `index` lies between lines `index - 1` and `index`."""
+
+    lines: list[TextLine]
+    # The horizontal rules that cross the key column.
+    rules: list[Rule]
+
+    def get_gap(self, index: int) -> float:
+        return self.lines[index].top - self.lines[index - 1].bottom
+
+    def find_rule(self, index: int) -> Rule | None:
+        # Measured near the top of each line, because a clipped line sinks past its cell's border.
+        upper, lower = (line.top + line.height / 4 for line in self.lines[index - 1 : index + 1])
+        rule_index = bisect_left(self.rules, (upper,))
+        rules = self.rules[rule_index : rule_index + 1]
+        return rules[0] if rules and rules[0].position < lower else None
+
+    def is_row_edge(self, index: int) -> bool:
+        line = self.lines[index]
+        if self.find_rule(index):
+            return True
+        is_boxed = (
+            len(self.rules) > 2 and self.rules[0].position < line.top < self.rules[-1].position
+        )
+        return self.get_gap(index) > MAX_ROW_LINE_GAP * line.height * (3 if is_boxed else 1)
+
+    def choose_gap(
+        self, row_start: int, key: LineRange, next_key: LineRange, alignment: Alignment
+    ) -> int:
+        """Prefer a rule, then the widest gap, then the gap that the keys' alignment implies."""
+        indexes = list(range(key.end, next_key.start + 1))
+        min_gap = max(map(self.get_gap, indexes)) - GAP_TOLERANCE
+        candidates = [index for index in indexes if self.find_rule(index)] or [
+            index for index in indexes if self.get_gap(index) >= min_gap
+        ]
+        if alignment != "middle":
+            return candidates[-1 if alignment == "top" else 0]
+        height_above = self.lines[key.start].top - self.lines[row_start].top
+        expected_bottom = self.lines[key.end - 1].bottom + height_above
+        return min(
+            candidates, key=lambda index: abs(self.lines[index - 1].bottom - expected_bottom)
+        )
+
+    def split_rows(self, keys: list[LineRange]) -> list[LineRange]:
+        start, end = keys[0].start, keys[-1].end
+        while start > 0 and not self.is_row_edge(start):
+            start -= 1
+        while end < len(self.lines) and not self.is_row_edge(end):
+            end += 1
+        alignment: Alignment = "top"
+        if start < keys[0].start:
+            alignment = "middle" if end > keys[-1].end else "bottom"
+        edges = [start]
+        for key, next_key in pairwise(keys):
+            edges.append(self.choose_gap(edges[-1], key, next_key, alignment))
+        return [LineRange(*pair) for pair in pairwise([*edges, end])]
