@@ -1,6 +1,7 @@
 """Pydantic field types shared between features."""
 
 from datetime import date, datetime
+from decimal import Decimal
 from typing import Annotated, Literal
 
 from pydantic import (
@@ -8,6 +9,7 @@ from pydantic import (
     AwareDatetime,
     BaseModel,
     ConfigDict,
+    Field,
     NaiveDatetime,
     PlainSerializer,
     StringConstraints,
@@ -39,6 +41,14 @@ WallClock = Annotated[
     PlainSerializer(format_wall_clock, when_used="json"),
     WithJsonSchema({"type": "string", "pattern": r"^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}$"}),
 ]
+Hundredths = Annotated[
+    Decimal,
+    Field(decimal_places=2),
+    PlainSerializer(float, return_type=float, when_used="json"),
+]
+Multiplier = Annotated[Hundredths, Field(ge=1, le=10)]
+Percentage = Annotated[Hundredths, Field(ge=0, le=200)]
+Cents = Annotated[int, Field(ge=0, le=10_000_000)]
 AustralianState = Literal["NSW", "VIC", "QLD", "SA", "WA", "TAS", "ACT", "NT"]
 
 

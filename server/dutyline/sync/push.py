@@ -17,7 +17,13 @@ from dutyline.sync.registry import RECORD_SERVICES
 from dutyline.sync.schemas import Mutation, MutationResult, PushRequest, PushResponse
 
 
+async def has_tombstone(context: RequestContext, mutation: Mutation) -> bool:
+    key = (context.user_id, mutation.record_type, mutation.record_id)
+    return await context.session.get(SyncChange, key) is not None
+
+
 async def apply_mutation(context: RequestContext, mutation: Mutation) -> None:
+    """Creating a present record, or changing a deleted one, succeeds and changes nothing."""
     service = RECORD_SERVICES.get(mutation.record_type)
     if service is None:
         raise ApiError(422, "unknown_record_type", "The server does not know this kind of record.")
@@ -27,8 +33,8 @@ async def apply_mutation(context: RequestContext, mutation: Mutation) -> None:
             await service.create_row(context, mutation.record_id, mutation.fields)
         case "update", [row]:
             await service.update_row(context, row, mutation.fields)
-        case "update", []:
-            raise ApiError(404, "not_found", "This was deleted on another phone.")
+        case "update", [] if not await has_tombstone(context, mutation):
+            raise ApiError(404, "not_found", "The server has no such record.")
         case "delete", [row]:
             await service.delete_row(context, row)
     context.session.add(AppliedMutation(user_id=context.user_id, id=mutation.id))
