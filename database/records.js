@@ -1,0 +1,81 @@
+// Queries on the `records` table.
+
+const parseJson = (text) => (text === null ? null : JSON.parse(text));
+const stringifyJson = (value) => (value === null ? null : JSON.stringify(value));
+
+/**
+ * Lists the live records of one type, ordered by sort key. Each filter is optional: `ids`,
+ * `parentIds`, `from` and `to` (inclusive sort keys), `isDescending`, `limit` and `offset`.
+ */
+export async function selectRecords(connection, recordType, filters = {}) {
+  const { ids, parentIds, from, to, isDescending = false, limit = -1, offset = 0 } = filters;
+  const conditions = [
+    ['record_type = ?', recordType],
+    ['id IN (SELECT value FROM json_each(?))', ids && JSON.stringify(ids)],
+    ['parent_id IN (SELECT value FROM json_each(?))', parentIds && JSON.stringify(parentIds)],
+    ['sort_key >= ?', from],
+    ['sort_key <= ?', to],
+  ].filter(([, value]) => value !== undefined);
+  const direction = isDescending ? 'DESC' : 'ASC';
+  // The unary plus stops SQLite from scanning the whole sort index to look up a few ids.
+  const sortKey = ids || parentIds?.length > 1 ? '+sort_key' : 'sort_key';
+  const rows = await connection.getAllAsync(
+    `SELECT data, sync FROM records
+     WHERE data IS NOT NULL AND ${conditions.map(([sql]) => sql).join(' AND ')}
+     ORDER BY ${sortKey} ${direction}, id ${direction} LIMIT ? OFFSET ?`,
+    [...conditions.map(([, value]) => value), limit, offset],
+  );
+  return rows.map((row) => ({ ...JSON.parse(row.data), sync: row.sync }));
+}
+
+const parseServerState = (row) => ({
+  record_type: row.record_type,
+  record_id: row.id,
+  record: parseJson(row.server_data),
+  version: row.server_version,
+});
+
+/** Returns the server's last known state of a record, in the shape of a pulled change. */
+export async function selectServerState(connection, recordType, id) {
+  const row = await connection.getFirstAsync(
+    'SELECT server_data, server_version FROM records WHERE record_type = ? AND id = ?',
+    [recordType, id],
+  );
+  const emptyState = { server_data: null, server_version: 0 };
+  return parseServerState({ record_type: recordType, id, ...(row ?? emptyState) });
+}
+
+export async function selectServerStatesAbove(connection, version) {
+  const rows = await connection.getAllAsync(
+    'SELECT * FROM records WHERE server_version > ? ORDER BY server_version',
+    [version],
+  );
+  return rows.map(parseServerState);
+}
+
+export const resetServerVersions = (connection) =>
+  connection.runAsync('UPDATE records SET server_version = 0');
+
+/** Inserts or replaces `rows` in one statement, since each statement is a call to native code. */
+export const replaceRecordRows = (connection, rows) =>
+  connection.runAsync(
+    `INSERT OR REPLACE INTO records
+       (record_type, id, data, server_data, server_version, sync, sort_key, parent_id)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+            value ->> 6, value ->> 7
+     FROM json_each(?)`,
+    [
+      JSON.stringify(
+        rows.map((row) => [
+          row.record_type,
+          row.id,
+          stringifyJson(row.data),
+          stringifyJson(row.server_data),
+          row.server_version,
+          row.sync,
+          row.sort_key,
+          row.parent_id,
+        ]),
+      ),
+    ],
+  );

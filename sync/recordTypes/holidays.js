@@ -1,0 +1,1 @@
+export const HOLIDAY_RECORD_TYPES = {};
