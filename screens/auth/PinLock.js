@@ -1,0 +1,3 @@
+export function PinLock({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function ProfileGate({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function ShiftSwapSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { UploadsScreen } from './UploadsScreen';
+
+export const UPLOAD_ROUTES = { Uploads: UploadsScreen };
