@@ -1,0 +1,3 @@
+export function IncidentExportButton() {
+  return null;
+}
