@@ -1,5 +1,5 @@
-import { getReleaseApiUrl } from './api/apiUrl';
 import { device } from './device';
 import { startApp } from './startApp';
 
-startApp({ device, apiUrl: getReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL) });
+// app.config.js refuses to build unless this is an https:// address.
+startApp({ device, apiUrl: process.env.EXPO_PUBLIC_API_URL.replace(/\/$/, '') });

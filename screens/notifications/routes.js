@@ -1,1 +1,3 @@
-export const NOTIFICATION_ROUTES = {};
+import { ReminderSettingsScreen } from './ReminderSettingsScreen';
+
+export const NOTIFICATION_ROUTES = { ReminderSettings: ReminderSettingsScreen };

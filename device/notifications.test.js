@@ -1,0 +1,66 @@
+import * as IntentLauncher from 'expo-intent-launcher';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import * as notifications from './notifications';
+
+jest.mock('expo', () => ({
+  requireOptionalNativeModule: () => ({ canScheduleExactAlarms: () => false }),
+}));
+jest.mock('expo-application', () => ({ applicationId: 'au.dutyline.app' }));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'exact-alarm-settings' },
+  startActivityAsync: jest.fn(),
+}));
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+  ...jest.requireActual('expo-notifications/build/Notifications.types'),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
+  getNotificationChannelAsync: jest.fn(async () => null),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+}));
+
+it('schedules with a date trigger and the given identifier', async () => {
+  await notifications.schedule({ id: 'a', time: 1000, title: 'T', body: 'B', data: { key: 1 } });
+
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'a',
+    content: { title: 'T', body: 'B', data: { key: 1 }, sound: true },
+    trigger: { type: 'date', date: 1000, channelId: 'shift-reminders' },
+  });
+});
+
+it('lists pending notifications with their data', async () => {
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+    { identifier: 'a', content: { data: { key: 1 } } },
+  ]);
+
+  expect(await notifications.listScheduled()).toEqual([{ id: 'a', data: { key: 1 } }]);
+});
+
+it('reports a blocked channel as unable to notify', async () => {
+  Notifications.getNotificationChannelAsync.mockResolvedValueOnce({
+    importance: Notifications.AndroidImportance.NONE,
+  });
+
+  expect(await notifications.getPermissions()).toMatchObject({
+    canNotify: false,
+    canAskAgain: false,
+  });
+});
+
+it('reports denied exact alarms on Android only', async () => {
+  const { areAlarmsExact } = await notifications.getPermissions();
+
+  expect(areAlarmsExact).toBe(Platform.OS === 'ios');
+});
+
+it('opens the exact alarm setting of this app', async () => {
+  await notifications.openExactAlarmSettings();
+
+  expect(IntentLauncher.startActivityAsync).toHaveBeenCalledWith('exact-alarm-settings', {
+    data: 'package:au.dutyline.app',
+  });
+});
