@@ -1,7 +1,7 @@
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from dutyline.schema_types import (
     AustralianState,
@@ -70,6 +70,12 @@ class PayslipFields(Schema):
     paid_minutes: Annotated[int, Field(ge=0, le=14 * 24 * 60)] | None = None
     overtime_cents: Cents | None = None
     allowance_cents: Cents | None = None
+
+    @model_validator(mode="after")
+    def validate_period_length(self) -> Self:
+        if (self.period_end - self.period_start).days + 1 not in (7, 14):
+            raise ValueError("A pay period must be a week or a fortnight.")
+        return self
 
 
 class PayslipRecord(PayslipFields):
