@@ -110,3 +110,15 @@ export function sumSchedule(days) {
     total_cents: sumPay('total_cents') + leaveCents,
   };
 }
+
+/** Lists the shifts that the driver works in `days`, each with its `overtime_minutes`. */
+export const listWorkedShifts = (days) =>
+  days
+    .flatMap((day) => day.entries)
+    .map(({ shift, overtimeEntries }) => ({
+      ...shift,
+      overtime_minutes: sumBy(overtimeEntries, 'minutes'),
+    }));
+
+export const filterDaysInRange = (days, { from, to }) =>
+  days.filter(({ date }) => from <= date && date <= to);

@@ -1,0 +1,83 @@
+// The rules for adding a shift to a schedule and for changing one.
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+
+import { addMinutes, countMinutesBetween } from './calendar';
+import { formatDate, formatShiftTimes } from './format';
+import { listWorkedShifts } from './schedule';
+import { doShiftsOverlap, getShiftDuty, placeDutyOnDate } from './shift';
+
+const extendByOvertime = (shift) => ({
+  ...shift,
+  sign_off: addMinutes(shift.sign_off, shift.overtime_minutes ?? 0),
+});
+
+/**
+ * Returns why `shift` cannot be worked, or null. `days` must cover its neighbouring dates.
+ * `overtime_minutes` on either shift counts as part of it.
+ */
+export function findShiftConflict(shift, days) {
+  if (days.find((day) => day.date === shift.date)?.leave) {
+    return `You’re on leave on ${formatDate(shift.date)}. Remove the leave first.`;
+  }
+  const other = listWorkedShifts(days).find(
+    (item) =>
+      item.id !== shift.id && doShiftsOverlap(extendByOvertime(item), extendByOvertime(shift)),
+  );
+  if (!other) return null;
+  const overtimeNote = other.overtime_minutes > 0 ? ', and its overtime' : '';
+  return `This overlaps your shift on ${formatDate(other.date)}, ${formatShiftTimes(other)}${overtimeNote}.`;
+}
+
+/** Returns the fields that the shift form edits, in a shape that can be compared. */
+function getComparableFields(shift) {
+  return {
+    ...pick(shift, 'date', 'sign_on', 'sign_off', 'routes', 'duty_number'),
+    breaks: shift.breaks.map((item) => pick(item, 'start', 'end', 'paid', 'outside_depot')),
+  };
+}
+
+export const doShiftsDiffer = (first, second) =>
+  !isEqual(getComparableFields(first), getComparableFields(second));
+
+/** Returns `shift` as it is once the driver works `duty` on `date` instead. */
+export function reviseShift(shift, { duty, date }) {
+  const revisedShift = { ...shift, ...placeDutyOnDate(duty, date) };
+  return {
+    ...revisedShift,
+    edited: shift.edited || doShiftsDiffer(shift, revisedShift),
+    holiday_confirmed: shift.holiday_confirmed && date === shift.date,
+  };
+}
+
+/** Returns how many overtime minutes a later sign-off in `duty` takes into the shift itself. */
+export function countCoveredOvertimeMinutes({ shift, overtimeEntries }, duty) {
+  const addedMinutes = duty.sign_off_minutes - getShiftDuty(shift).sign_off_minutes;
+  return Math.max(0, Math.min(addedMinutes, sumBy(overtimeEntries, 'minutes')));
+}
+
+/** Takes `minutes` off `overtimeEntries`, lowest multiplier first, since that is worked first. */
+export function reduceOvertime(overtimeEntries, minutes) {
+  let remainingMinutes = minutes;
+  return sortBy(overtimeEntries, 'multiplier').map((entry) => {
+    const removedMinutes = Math.min(entry.minutes, remainingMinutes);
+    remainingMinutes -= removedMinutes;
+    return { ...entry, minutes: entry.minutes - removedMinutes };
+  });
+}
+
+/** Returns how much later than rostered `shift` signs off, or 0. */
+export const countExtendedMinutes = (shift, rosteredShift) =>
+  rosteredShift ? Math.max(0, countMinutesBetween(rosteredShift.sign_off, shift.sign_off)) : 0;
+
+/** Returns the changes that remove or restore one of `listAutomaticAllowances(shift)`. */
+export function buildAllowanceRemoval(shift, allowance, isRemoved) {
+  if (allowance.kind === 'broken_shift') return { broken_allowance_removed: isRemoved };
+  return {
+    breaks: shift.breaks.map((item, index) =>
+      index === allowance.break_index ? { ...item, allowance_removed: isRemoved } : item,
+    ),
+  };
+}
