@@ -41,3 +41,27 @@ class AccountTombstone(Base):
     __tablename__ = "account_tombstones"
 
     user_id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
+class SignInCode(Base):
+    """An emailed code. It precedes the account, so it refers to an email and not to a user."""
+
+    __tablename__ = "sign_in_codes"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str] = mapped_column(index=True)
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int] = mapped_column(server_default="0")
+    expires_at: Mapped[datetime]
+
+
+class UserPin(Base):
+    """Kept apart from `users`, whose rows the depot's admins can read."""
+
+    __tablename__ = "user_pins"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    pin_hash: Mapped[str]
+    failure_count: Mapped[int] = mapped_column(server_default="0")
