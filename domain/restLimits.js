@@ -4,9 +4,11 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
+import * as yup from 'yup';
 
 import { MINUTES_PER_DAY, addDays, toEpochMinutes } from './calendar';
 import { formatDuration } from './format';
+import { parseHours } from './input';
 import { wallClockToInstant } from './timeZone';
 
 /**
@@ -28,6 +30,13 @@ const NEIGHBOUR_DAY_COUNT = 2;
 
 export const REST_DISCLAIMER =
   'A guide only: this is not a work diary or legal advice. WA, NT and ACT have their own rules.';
+
+export const restSettingsSchema = yup.object({
+  minimum_rest: yup.string().test('hours', 'Enter hours from 0 to 24', (text = '') => {
+    const minutes = parseHours(text);
+    return minutes !== null && minutes <= MINUTES_PER_DAY;
+  }),
+});
 
 /** Widens `range` to every roster day whose shifts can overlap, or affect the rest of, its own. */
 export const getNeighbourRange = ({ from, to }) => ({

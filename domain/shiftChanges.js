@@ -6,8 +6,9 @@ import sumBy from 'lodash/sumBy';
 
 import { addMinutes, countMinutesBetween } from './calendar';
 import { formatDate, formatShiftTimes } from './format';
+import { estimateShiftPay } from './pay';
 import { listWorkedShifts } from './schedule';
-import { doShiftsOverlap, getShiftDuty, placeDutyOnDate } from './shift';
+import { buildShift, doShiftsOverlap, getShiftDuty, placeDutyOnDate } from './shift';
 
 const extendByOvertime = (shift) => ({
   ...shift,
@@ -50,6 +51,27 @@ export function reviseShift(shift, { duty, date }) {
     edited: shift.edited || doShiftsDiffer(shift, revisedShift),
     holiday_confirmed: shift.holiday_confirmed && date === shift.date,
   };
+}
+
+/**
+ * Returns the shifts that working `duty` on `dates` would give, each with its `pay` and
+ * `overtime_minutes`. `entry` is the schedule entry being edited, if any, and `days` covers `dates`
+ * and their neighbours.
+ */
+export function proposeShifts({ duty, dates, entry, days }) {
+  const { overtimeEntries = [], allowances = [] } = entry ?? {};
+  const holidays = days.flatMap((day) => day.holidays);
+  return dates.map((date) => {
+    const shift = entry
+      ? reviseShift(entry.shift, { duty, date })
+      : buildShift({ id: `proposed ${date}`, duty, date, source: 'manual' });
+    const { rateTable } = days.find((day) => day.date === date);
+    return {
+      ...shift,
+      overtime_minutes: sumBy(overtimeEntries, 'minutes'),
+      pay: estimateShiftPay({ shift, rateTable, holidays, overtimeEntries, allowances }),
+    };
+  });
 }
 
 /** Returns how many overtime minutes a later sign-off in `duty` takes into the shift itself. */

@@ -15,7 +15,7 @@ import { parseCents, parseHours } from './input';
 import { getShiftDuty } from './shift';
 
 const MAX_PRESET_COUNT = 4;
-const REPEAT_DAY_COUNT = 13;
+const REPEAT_DAY_COUNT = 15;
 const MAX_ALLOWANCE_CENTS = 10_000_000;
 
 /** The dates that the server accepts, less the margin that an overnight shift needs. */

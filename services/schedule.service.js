@@ -6,6 +6,7 @@ import { useLocalQuery } from './localQuery';
 import { listDates } from '../domain/calendar';
 import { generateRosterDay } from '../domain/roster';
 import { buildSchedule } from '../domain/schedule';
+import { PERIOD_UNITS } from '../domain/schedulePeriod';
 
 export const SCHEDULE_TOPICS = [
   'roster_pattern',
@@ -72,4 +73,17 @@ export const useSchedule = ({ from, to }, options) =>
     load: (account) => loadSchedule(account, { from, to }),
     placeholderData: keepPreviousData,
     ...options,
+  });
+
+/** Loads `{ unit, range, days }` together, so that a view never pairs a range with another's days. */
+export const useSchedulePeriod = (unit, range) =>
+  useLocalQuery({
+    key: ['schedulePeriod', unit, range.from],
+    topics: SCHEDULE_TOPICS,
+    load: async (account) => ({
+      unit,
+      range,
+      days: await loadSchedule(account, PERIOD_UNITS[unit].getLoadRange(range)),
+    }),
+    placeholderData: keepPreviousData,
   });
