@@ -7,35 +7,46 @@ import { SMTPServer } from 'smtp-server';
 
 export async function startMailSink({ smtpPort, httpPort, onMessage }) {
   const messages = [];
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onData(stream, session, callback) {
-      simpleParser(stream).then(({ subject, text }) => {
-        const message = { to: session.envelope.rcptTo[0].address, subject, text };
-        messages.push(message);
-        onMessage?.(message);
-        callback();
-      }, callback);
-    },
-  });
-  const startSmtp = () => once(smtpServer.listen(smtpPort, '127.0.0.1'), 'listening');
-  await startSmtp();
+  let smtpServer;
+
+  function receiveMessage(stream, session, callback) {
+    simpleParser(stream).then(({ subject, text }) => {
+      const message = { to: session.envelope.rcptTo[0].address, subject, text };
+      messages.push(message);
+      onMessage?.(message);
+      callback();
+    }, callback);
+  }
+
+  async function startSmtp() {
+    smtpServer = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      closeTimeout: 1,
+      onData: receiveMessage,
+    });
+    await once(smtpServer.listen(smtpPort, '127.0.0.1'), 'listening');
+    smtpServer.on('error', (error) =>
+      console.warn(`Mail sink connection failed: ${error.message}`),
+    );
+  }
+  const stopSmtp = () => new Promise((resolve) => smtpServer.close(resolve));
 
   const httpServer = express()
     .get('/messages', (request, response) =>
       response.json(messages.filter(({ to }) => to === request.query.to)),
     )
     .listen(httpPort, '127.0.0.1');
-  await once(httpServer, 'listening');
+  await Promise.all([once(httpServer, 'listening'), startSmtp()]);
 
   return {
     url: `http://127.0.0.1:${httpPort}`,
+    startSmtp,
+    stopSmtp,
     stop() {
-      smtpServer.close();
       httpServer.closeAllConnections();
       httpServer.close();
+      return stopSmtp();
     },
   };
 }
