@@ -1,0 +1,82 @@
+import * as yup from 'yup';
+
+import { formatCount } from './format';
+
+export const CHECK_KIND_LABELS = { pre: 'Pre-trip', post: 'Post-trip' };
+
+export const CHECK_ITEM_LABELS = {
+  tyres: 'Tyres',
+  lights: 'Lights',
+  mirrors: 'Mirrors',
+  doors: 'Doors',
+  wheelchair_ramp: 'Wheelchair ramp',
+  fluids: 'Fluids',
+  interior: 'Interior',
+};
+export const CHECK_ITEMS = Object.keys(CHECK_ITEM_LABELS);
+
+export const FAULT_STATUS_LABELS = {
+  open: 'Open',
+  in_progress: 'In progress',
+  resolved: 'Resolved',
+};
+
+export const MAX_BUS_NUMBER_LENGTH = 12;
+export const MAX_NOTE_LENGTH = 1000;
+
+export const normalizeBusNumber = (text) => text.replace(/\s/g, '').toUpperCase();
+
+export const listFailedItems = (items) => CHECK_ITEMS.filter((item) => items[item] === 'fail');
+
+/** `All 7 passed`, `Mirrors failed`, `Tyres and lights failed` or `3 items failed` */
+export function describeCheckResult(items) {
+  const labels = listFailedItems(items).map((item) => CHECK_ITEM_LABELS[item]);
+  if (labels.length === 0) return `All ${CHECK_ITEMS.length} passed`;
+  if (labels.length === 1) return `${labels[0]} failed`;
+  if (labels.length === 2) return `${labels[0]} and ${labels[1].toLowerCase()} failed`;
+  return `${labels.length} items failed`;
+}
+
+/** `40 m`, `1.0 km` or `25 km` */
+export function formatDistance(metres) {
+  const roundedMetres = Math.round(metres / 10) * 10;
+  if (roundedMetres < 1000) return `${roundedMetres} m`;
+  return `${(metres / 1000).toFixed(metres < 9950 ? 1 : 0)} km`;
+}
+
+export const checkFormSchema = yup.object({
+  bus_no: yup.string().trim().required('Enter the fleet number'),
+  items: yup.mixed().test((items, context) => {
+    const remainingCount = CHECK_ITEMS.filter((item) => !items[item]).length;
+    const message = `Mark ${formatCount(remainingCount, 'more item')} as pass or fail`;
+    return remainingCount === 0 || context.createError({ message });
+  }),
+});
+
+const SAME_TRIP_MILLISECONDS = 16 * 60 * 60_000;
+
+/** Returns `lastCheck` if it is recent enough to be about the bus that is being driven, or null. */
+export const findCurrentCheck = (lastCheck, nowMilliseconds) =>
+  lastCheck?.kind === 'pre' &&
+  nowMilliseconds - Date.parse(lastCheck.created_at) < SAME_TRIP_MILLISECONDS
+    ? lastCheck
+    : null;
+
+/** `preTripCheck` is the check that a post-trip check would follow, or null. No item is passed. */
+export function buildCheckForm({ kind, preTripCheck }) {
+  const initialKind = kind ?? (preTripCheck ? 'post' : 'pre');
+  return {
+    kind: initialKind,
+    bus_no: initialKind === 'post' ? (preTripCheck?.bus_no ?? '') : '',
+    items: {},
+    note: '',
+    photos: [],
+  };
+}
+
+export const parseCheckForm = (values) => ({
+  kind: values.kind,
+  bus_no: normalizeBusNumber(values.bus_no),
+  items: values.items,
+  note: values.note.trim(),
+});
