@@ -1,4 +1,5 @@
 // Generates a driver's rostered days from their patterns.
+import findLast from 'lodash/findLast';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 
@@ -8,7 +9,16 @@ import { buildShift } from './shift';
 
 /** @typedef {import('../api/schema').components['schemas']['RosterPatternRecord']} RosterPattern */
 
-const isSupersededOn = (pattern, patterns, date) =>
+export const DAY_CODE_LABELS = {
+  OFF: 'Day off',
+  RDO: 'RDO',
+  ADO: 'ADO',
+  SPARE: 'Spare',
+  LEAVE: 'Leave',
+};
+
+/** Returns whether a later version of the same roster has taken over from `pattern` by `date`. */
+export const isSupersededOn = (pattern, patterns, date) =>
   patterns.some(
     (other) =>
       other.roster_id === pattern.roster_id &&
@@ -48,7 +58,7 @@ export function generateRosterDay({ userId, patterns, date }) {
   return {
     pattern_id: pattern.id,
     line_no: lineNumber,
-    line_label: lineEntries[0]?.line_label ?? inferLineLabel(pattern, lineNumber),
+    line_label: lineEntries[0]?.line_label ?? getLineLabel(pattern, lineNumber),
     line_count: pattern.line_count,
     status: duties.length > 0 ? 'working' : statusWithoutDuty,
     day_code: dayEntries[0]?.day_code ?? null,
@@ -58,8 +68,18 @@ export function generateRosterDay({ userId, patterns, date }) {
   };
 }
 
-/** Labels a line that was not entered by continuing the numbering of the first entered line. */
-export function inferLineLabel({ lines: [firstEntry] }, lineNumber) {
-  const offset = Number(firstEntry?.line_label) - firstEntry?.line_no;
-  return String(lineNumber + (offset || 0));
+/** Returns the label `offset` lines after `label`, such as `A09` from `A08`, or null if none. */
+export function offsetLineLabel(label, offset) {
+  const [, prefix, digits] = /^(\D*)(\d+)$/.exec(label) ?? [];
+  const number = Number(digits) + offset;
+  if (!(number >= 0)) return null;
+  return prefix + String(number).padStart(digits.startsWith('0') ? digits.length : 1, '0');
+}
+
+/** A line that was not entered continues the numbering of the lines before it. */
+export function getLineLabel({ lines }, lineNumber) {
+  const entry = findLast(lines, ({ line_no }) => line_no <= lineNumber) ?? lines[0];
+  if (entry?.line_no === lineNumber) return entry.line_label;
+  const label = entry && offsetLineLabel(entry.line_label, lineNumber - entry.line_no);
+  return label ?? String(lineNumber);
 }

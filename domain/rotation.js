@@ -15,3 +15,6 @@ export const getDayIndex = ({ days_per_line, anchor_date }, date) =>
  */
 export const getAnchorDate = ({ date, firstWeekday, weekIndex = 0 }) =>
   addDays(date, -floorModulo(getWeekday(date) - firstWeekday, 7) - 7 * weekIndex);
+
+/** Returns the first weekday of the pattern's lines, 0 for Monday. */
+export const getFirstWeekday = ({ anchor_date }) => getWeekday(anchor_date);

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { Column, Row } from '../../../components/Stack';
+import { formatCount } from '../../../domain/format';
+import { countShifts } from '../../../domain/rosterDraftLines';
+import { colors, getTint, spacing } from '../../../styles/theme';
+import { UNREADABLE_CAUSES, UNREADABLE_MESSAGE, WEEKDAY_NAMES } from '../wording';
+
+/** The card above the editor. For a rotating roster it opens the layout of the lines. */
+export function DraftSummary({ draft, lines, reviewCount, onChangeLayout }) {
+  const isDated = draft.kind === 'dated';
+  const layout = `${draft.days_per_line}-day lines from ${WEEKDAY_NAMES[draft.first_weekday]}`;
+  const counts = [
+    formatCount(lines.length, isDated ? 'week' : 'line'),
+    formatCount(countShifts(lines), 'shift'),
+  ].join(' · ');
+  return (
+    <Card style={styles.summary}>
+      <ListRow
+        icon={draft.source_file ? 'document-text-outline' : 'options-outline'}
+        title={draft.source_file ?? layout}
+        subtitle={draft.source_file && !isDated ? `${counts}\n${layout}` : counts}
+        accessory={
+          reviewCount > 0 && (
+            <Chip color="warning" icon="alert-circle" label={`${reviewCount} to check`} />
+          )
+        }
+        onPress={isDated ? undefined : onChangeLayout}
+      />
+    </Card>
+  );
+}
+
+export function UnreadableNotice({ errorCode }) {
+  const navigation = useNavigation();
+  return (
+    <Card role="alert" style={styles.notice}>
+      <Row align="flex-start">
+        <Icon name="warning-outline" color="warning" />
+        <Column gap="xs" isFlexible>
+          <AppText variant="strong" color="warning">
+            {UNREADABLE_MESSAGE}
+          </AppText>
+          <AppText variant="secondary" color="text">
+            {UNREADABLE_CAUSES[errorCode]}
+          </AppText>
+        </Column>
+      </Row>
+      <Button
+        variant="text"
+        label="Try another PDF"
+        onPress={() => navigation.replace('RosterImport')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingVertical: 0, paddingHorizontal: spacing.md },
+  notice: { gap: 0, paddingBottom: 0, backgroundColor: getTint(colors.warning) },
+});

@@ -1,0 +1,130 @@
+import { useFormikContext } from 'formik';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { IconButton } from '../../../components/IconButton';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Column, Row } from '../../../components/Stack';
+import { DateField } from '../../../components/form/DateField';
+import { TextField } from '../../../components/form/TextField';
+import { formatCount, formatDate } from '../../../domain/format';
+import { getPositionOn } from '../../../domain/rosterDraft';
+import { findNumberingGap, isBlankLine } from '../../../domain/rosterDraftLines';
+
+const DATE_LIMITS = { minimumDate: '2000-02-01', maximumDate: '2100-12-31' };
+const WEEK_OPTIONS = [
+  { value: 0, label: 'I’m in week 1' },
+  { value: 1, label: 'I’m in week 2' },
+];
+
+/** In an edit, moves `my_line` along with the start date so that the rotation stays in step. */
+function useContinuedRotation(draft) {
+  const { values, setValues } = useFormikContext();
+  const previousDate = useRef(values.effective_from);
+  const handleDateChange = useEffectEvent((date) => {
+    if (!draft.original || date === previousDate.current) return;
+    const settings = { ...values, effective_from: previousDate.current };
+    previousDate.current = date;
+    setValues({ ...values, ...getPositionOn({ ...draft, settings }, date) });
+  });
+  useEffect(() => handleDateChange(values.effective_from), [values.effective_from]);
+}
+
+export function SettingsFields({ draft, lines }) {
+  const { values, setFieldValue } = useFormikContext();
+  useContinuedRotation(draft);
+  const hasNumericLabels = lines.every((line) => /^\d+$/.test(line.label));
+  const startDate = formatDate(values.effective_from);
+  return (
+    <Column gap="sm">
+      <Row align="flex-start">
+        <TextField name="name" label="Name" style={styles.name} />
+      </Row>
+      <Row align="flex-start" isWrapping>
+        <DateField name="effective_from" label="From" style={styles.date} {...DATE_LIMITS} />
+        <Row gap="none" align="flex-start" style={styles.date}>
+          <DateField
+            name="effective_to"
+            label="Until"
+            placeholder="No end date"
+            defaultDate={values.effective_from}
+            {...DATE_LIMITS}
+            minimumDate={values.effective_from}
+            style={styles.name}
+          />
+          {Boolean(values.effective_to) && (
+            <IconButton
+              icon="close-circle"
+              size={20}
+              color="secondary"
+              label="Remove the end date"
+              onPress={() => setFieldValue('effective_to', '')}
+            />
+          )}
+        </Row>
+      </Row>
+      <Row align="flex-start">
+        <TextField
+          name="line_count"
+          label="Lines"
+          inputMode="numeric"
+          selectTextOnFocus
+          style={styles.name}
+        />
+        {lines.length > 1 && (
+          <TextField
+            name="my_line"
+            label="My line"
+            placeholder={`On ${startDate}`}
+            inputMode={hasNumericLabels ? 'numeric' : 'text'}
+            autoCorrect={false}
+            selectTextOnFocus
+            style={styles.name}
+          />
+        )}
+      </Row>
+      {draft.days_per_line === 14 && (
+        <SegmentedControl
+          options={WEEK_OPTIONS}
+          value={values.week_index}
+          onChange={(weekIndex) => setFieldValue('week_index', weekIndex)}
+        />
+      )}
+      <AppText variant="secondary">
+        {lines.length > 1
+          ? `“My line” is the one you’re on as of ${startDate}.`
+          : 'One line repeats as a fixed roster. Raise “Lines” if yours rotates.'}
+        {draft.original && ' Days before then stay as they are.'}
+      </AppText>
+      <LineCountNotices draft={draft} lines={lines} />
+    </Column>
+  );
+}
+
+function LineCountNotices({ draft, lines }) {
+  const droppedCount = draft.lines.slice(lines.length).filter((line) => !isBlankLine(line)).length;
+  const gap = draft.source_file && !draft.original && findNumberingGap(lines);
+  return (
+    <>
+      {droppedCount > 0 && (
+        <Banner
+          color="warning"
+          message={`${formatCount(droppedCount, 'line')} after line ${lines.at(-1).label} will be left out.`}
+        />
+      )}
+      {gap && (
+        <Banner
+          color="warning"
+          message={`The lines skip from ${gap[0]} to ${gap[1]}. If your rotation has lines between them, count them in “Lines”.`}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flex: 1 },
+  date: { flexGrow: 1, flexBasis: 150 },
+});
