@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dutyline.database import bypass_row_security
 from dutyline.records.locking import lock_sync_counters
+from dutyline.swaps.announcements import announce_closure
 from dutyline.swaps.expiry import get_sign_on_instant, has_passed
 from dutyline.swaps.locking import lock_depot_swaps
 from dutyline.swaps.models import CloseCause, Swap, SwapStatus
@@ -25,8 +26,8 @@ async def close_swap(
     swap.close_cause = cause
     swap.closed_at = datetime.now(UTC)
     await session.flush()
-    if status in REOFFERED_STATUSES:
-        await reoffer_shift(session, swap)
+    new_offer = await reoffer_shift(session, swap) if status in REOFFERED_STATUSES else None
+    await announce_closure(session, swap, new_offer)
 
 
 async def reoffer_shift(session: AsyncSession, swap: Swap) -> Swap | None:

@@ -1,4 +1,8 @@
-from dutyline.jobs.service import JobType, PeriodicTask
+from datetime import timedelta
 
-JOB_TYPES: list[JobType] = []
-PERIODIC_TASKS: list[PeriodicTask] = []
+from dutyline.jobs.service import PeriodicTask
+from dutyline.swaps.closing import expire_swaps
+from dutyline.swaps.emails import SEND_SWAP_EMAIL
+
+JOB_TYPES = [SEND_SWAP_EMAIL]
+PERIODIC_TASKS = [PeriodicTask("expire_swaps", expire_swaps, timedelta(seconds=30))]
