@@ -74,9 +74,7 @@ def build_closure_notice(swap: Swap, is_reoffered: bool) -> Notice:
         case "cancelled":
             return Notice(
                 "Offer cancelled",
-                f"Your offer of {shift} ended when the shift changed."
-                if is_shift_changed
-                else None,
+                f"{shift} changed, so it’s no longer on offer." if is_shift_changed else None,
                 f"{offerer} no longer offers this shift. {taker_outcome}",
             )
         case "withdrawn":

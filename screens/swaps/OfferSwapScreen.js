@@ -1,0 +1,90 @@
+import { ShiftCard } from './ShiftCard';
+import { IconLine, SwapNotices } from './SwapParts';
+import { getErrorMessage } from '../../api/errors';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { isEntrySwappable } from '../../domain/swapFit';
+import { useNow } from '../../hooks/useNow';
+import { useShiftEntry } from '../../services/shifts.service';
+import { useCanStartSwap, useOfferShift, useSwapSummary } from '../../services/swaps.service';
+import { ShiftSwapSection } from './ShiftSwapSection';
+
+const OFFER_FLOW_ROUTES = ['PickOfferShift', 'OfferSwap'];
+
+export function OfferSwapScreen({ navigation, route }) {
+  const query = useShiftEntry(route.params);
+  const now = useNow();
+  const offerShift = useOfferShift();
+  const canStartSwap = useCanStartSwap();
+  const swappedShiftIds = useSwapSummary().data?.given_shift_ids ?? [];
+  const isSwappable = isEntrySwappable(query.data, now);
+  const isInSwap = swappedShiftIds.includes(route.params.shiftId);
+
+  /** Replaces the offer flow, so that Back returns to where it started. */
+  function showSwap(swap) {
+    const routes = navigation
+      .getState()
+      .routes.filter(({ name }) => !OFFER_FLOW_ROUTES.includes(name))
+      .concat({ name: 'SwapDetail', params: { swapId: swap.id } });
+    navigation.reset({ index: routes.length - 1, routes });
+  }
+
+  const footer = isSwappable && !isInSwap && (
+    <>
+      {offerShift.isError && <Banner color="error" message={getErrorMessage(offerShift.error)} />}
+      <Button
+        label="Offer to the depot"
+        disabled={!canStartSwap}
+        isLoading={offerShift.isPending}
+        onPress={() => offerShift.mutate(query.data.shift, { onSuccess: showSwap })}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Offer a swap" footer={footer}>
+      <QueryState query={query}>
+        {(entry) =>
+          isSwappable ? (
+            <>
+              <SwapNotices />
+              <ShiftCard shift={entry.shift} pay={entry.pay} />
+              {isInSwap ? <ShiftSwapSection shift={entry.shift} /> : <OfferTerms />}
+            </>
+          ) : (
+            <EmptyState
+              icon="swap-horizontal"
+              title="This shift can’t be offered"
+              message="You can only offer a shift that you’re working and that hasn’t started."
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+function OfferTerms() {
+  return (
+    <Section title="What happens next">
+      <Card>
+        <IconLine icon="people-outline">
+          Drivers at your depot see the times, breaks and routes, with your first name and initial.
+          They never see your pay.
+        </IconLine>
+        <IconLine icon="swap-horizontal">
+          One of them takes it, or proposes a trade for you to agree to.
+        </IconLine>
+        <IconLine icon="shield-checkmark-outline">
+          It stays your shift until the depot admin approves.
+        </IconLine>
+        <IconLine icon="time-outline">The offer ends at sign-on, or if you change the shift.</IconLine>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import { ShiftCard } from './ShiftCard';
+import { FitLine } from './SwapParts';
+import { Section } from '../../components/Section';
+import { getDriverName, isSwapUndecided } from '../../domain/swapStatus';
+import { toProposedShift, useSwapAssessment } from '../../services/swapShifts.service';
+import { RestWarnings } from '../roster/RestWarnings';
+
+/** The shift that the driver in `role`, `offerer` or `taker`, gives away. */
+export function SwapSide({ swap, role }) {
+  const shift = role === 'offerer' ? swap.shift : swap.return_shift;
+  const isViewerGiving = swap.viewer_role === role;
+  const isRelevantToViewer = swap.viewer_role !== null || swap.status === 'open';
+  const assessment = useSwapAssessment(shift, swap.given_shift_id);
+  const pay = isRelevantToViewer && assessment?.pay;
+  const fit = isRelevantToViewer && !isViewerGiving && isSwapUndecided(swap) && assessment?.fit;
+  return (
+    <Section title={isViewerGiving ? 'Your shift' : `${getDriverName(swap, role)}’s shift`}>
+      <ShiftCard shift={shift} pay={pay}>
+        {fit && <FitLine fit={fit} />}
+      </ShiftCard>
+      {fit?.kind === 'rest' && (
+        <RestWarnings shift={toProposedShift(shift)} ignoredShiftId={swap.given_shift_id} />
+      )}
+    </Section>
+  );
+}
