@@ -1,4 +1,5 @@
 import { ShiftCard } from './ShiftCard';
+import { ShiftSwapSection } from './ShiftSwapSection';
 import { IconLine, SwapNotices } from './SwapParts';
 import { getErrorMessage } from '../../api/errors';
 import { Banner } from '../../components/Banner';
@@ -12,7 +13,6 @@ import { isEntrySwappable } from '../../domain/swapFit';
 import { useNow } from '../../hooks/useNow';
 import { useShiftEntry } from '../../services/shifts.service';
 import { useCanStartSwap, useOfferShift, useSwapSummary } from '../../services/swaps.service';
-import { ShiftSwapSection } from './ShiftSwapSection';
 
 const OFFER_FLOW_ROUTES = ['PickOfferShift', 'OfferSwap'];
 
@@ -83,7 +83,9 @@ function OfferTerms() {
         <IconLine icon="shield-checkmark-outline">
           It stays your shift until the depot admin approves.
         </IconLine>
-        <IconLine icon="time-outline">The offer ends at sign-on, or if you change the shift.</IconLine>
+        <IconLine icon="time-outline">
+          The offer ends at sign-on, or if you change the shift.
+        </IconLine>
       </Card>
     </Section>
   );

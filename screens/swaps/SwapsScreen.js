@@ -16,7 +16,8 @@ const LISTS = {
   offers: {
     renderItem: ({ item }) => <OfferCard swap={item} />,
     emptyTitle: 'No shifts on offer',
-    emptyMessage: 'When a driver at your depot offers a shift, it shows here with what it would pay.',
+    emptyMessage:
+      'When a driver at your depot offers a shift, it shows here with what it would pay.',
   },
   mine: {
     renderItem: ({ item }) => <SwapStatusCard swap={item} />,
@@ -50,7 +51,9 @@ export function SwapsScreen() {
       <PagedList
         query={query}
         renderItem={renderItem}
-        onRefresh={() => Promise.all([query.refetch(), summaryQuery.refetch(), depotQuery.refetch()])}
+        onRefresh={() =>
+          Promise.all([query.refetch(), summaryQuery.refetch(), depotQuery.refetch()])
+        }
         header={
           <>
             <SegmentedControl

@@ -1,4 +1,4 @@
-"""Keyset pagination, newest first, over an instant and a UUID that breaks ties."""
+"""Keyset pagination, newest first by default, over an instant and a UUID that breaks ties."""
 
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
@@ -6,7 +6,7 @@ from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel, StringConstraints
-from sqlalchemy import Row, Select, SQLColumnExpression, literal, tuple_
+from sqlalchemy import Row, Select, SQLColumnExpression, asc, desc, literal, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 PAGE_SIZE = 30
@@ -41,6 +41,7 @@ async def fetch_page(
     id_column: SQLColumnExpression[UUID],
     cursor: str | None,
     page_size: int = PAGE_SIZE,
+    is_ascending: bool = False,
 ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
     """Return the rows of `query` after `cursor`, and the next cursor or None on the last page.
 
@@ -48,11 +49,13 @@ async def fetch_page(
     """
     column_count = len(query.column_descriptions)
     if cursor is not None:
-        last_key = map(literal, parse_page_cursor(cursor))
-        query = query.where(tuple_(sort_column, id_column) < tuple_(*last_key))
+        key = tuple_(sort_column, id_column)
+        last_key = tuple_(*map(literal, parse_page_cursor(cursor)))
+        query = query.where(key > last_key if is_ascending else key < last_key)
+    direction = asc if is_ascending else desc
     result = await session.execute(
         query.add_columns(sort_column.label("page_instant"), id_column.label("page_id"))
-        .order_by(sort_column.desc(), id_column.desc())
+        .order_by(direction(sort_column), direction(id_column))
         .limit(page_size + 1)
     )
     replay_result = result.freeze()

@@ -3,23 +3,12 @@
 from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dutyline.depots.models import Depot
+from dutyline.depots.time_zones import get_depot_zone
 from dutyline.swaps.schemas import SwapShift
-
-TIME_ZONE_BY_STATE = {
-    "NSW": "Australia/Sydney",
-    "VIC": "Australia/Melbourne",
-    "QLD": "Australia/Brisbane",
-    "SA": "Australia/Adelaide",
-    "WA": "Australia/Perth",
-    "TAS": "Australia/Hobart",
-    "ACT": "Australia/Sydney",
-    "NT": "Australia/Darwin",
-}
 
 
 async def get_sign_on_instant(
@@ -27,7 +16,7 @@ async def get_sign_on_instant(
 ) -> datetime:
     depot = await session.get_one(Depot, depot_id)
     sign_on = SwapShift.model_validate(shift_details).sign_on
-    return sign_on.replace(tzinfo=ZoneInfo(TIME_ZONE_BY_STATE[depot.state])).astimezone(UTC)
+    return sign_on.replace(tzinfo=get_depot_zone(depot)).astimezone(UTC)
 
 
 def has_passed(instant: datetime) -> bool:
