@@ -7,7 +7,7 @@ import sortBy from 'lodash/sortBy';
 export const ALL_DAY_START_TIME = '00:00';
 
 const getKey = ({ state, date }) => `${state}/${date}`;
-const getYear = (date) => Number(date.slice(0, 4));
+export const getYear = (date) => Number(date.slice(0, 4));
 
 /** The server's list replaces the bundled one for each year that it covers. */
 export function mergeHolidayLists(bundledHolidays, serverHolidays) {

@@ -3,6 +3,7 @@ import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 
 import { addDays } from './calendar';
+import { listAutomaticAllowances } from './pay';
 
 /**
  * @typedef {object} PayItem
@@ -60,3 +61,8 @@ export const countUnenteredDays = (days) =>
   days.filter(
     (day) => day.roster?.status === 'not_entered' && day.entries.length === 0 && !day.leave,
   ).length;
+
+export const hasUnpricedMealAllowance = ({ entries, rateTable }) =>
+  entries
+    .flatMap(({ shift }) => listAutomaticAllowances(shift, rateTable))
+    .some((allowance) => allowance.amount_cents === null && !allowance.is_removed);

@@ -5,7 +5,9 @@ import { parseTime } from './input';
 import { RATE_FIELDS, RATE_FIELD_TYPES, listApplicableFields } from './rateFields';
 
 const mapFields = (fields, getValue) =>
-  Object.fromEntries(fields.map(({ name, type }) => [name, getValue(RATE_FIELD_TYPES[type], name)]));
+  Object.fromEntries(
+    fields.map(({ name, type }) => [name, getValue(RATE_FIELD_TYPES[type], name)]),
+  );
 
 export const formatRateForm = (rateTable) =>
   mapFields(RATE_FIELDS, (type, name) => type.formatInput(rateTable[name]));

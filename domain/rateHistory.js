@@ -74,3 +74,10 @@ export function correctRateChange(rows, id, date, values) {
   const changes = getChanges(rows[index - 1], { ...rows[index], ...values });
   return addRateChange(removeRateChange(rows, id), date, changes);
 }
+
+/** Returns the row that introduced the base rate of `row`, where a mistyped rate is corrected. */
+export function findBaseRateSource(rows, row) {
+  let index = rows.indexOf(row);
+  while (rows[index - 1]?.base_rate_millicents === row.base_rate_millicents) index -= 1;
+  return rows[index];
+}

@@ -34,12 +34,13 @@ export async function loadPayslipCheck(account, date) {
   return { period, days, totals, payslip, comparison };
 }
 
-export const usePayslipCheck = (date) =>
+export const usePayslipCheck = (date, options) =>
   useLocalQuery({
     key: ['payslip-check', date],
     topics: ['payslip', ...SETTINGS_TOPICS, ...SCHEDULE_TOPICS],
     load: (account) => loadPayslipCheck(account, date),
     placeholderData: keepPreviousData,
+    ...options,
   });
 
 export const savePayslip = (writer, { id, period, figures }, { userId }) =>

@@ -1,5 +1,9 @@
 from typing import Any
 
+from sqlalchemy import func, select
+
+from dutyline.accounts.authentication import RequestContext
+from dutyline.errors import ApiError
 from dutyline.pay import schemas
 from dutyline.pay.models import Payslip, Preferences, RateTable
 from dutyline.records.service import RecordService
@@ -9,6 +13,15 @@ class RateTableService(RecordService[RateTable]):
     model = RateTable
     fields_schema = schemas.RateTableFields
     record_schema = schemas.RateTableRecord
+
+    async def delete_row(self, context: RequestContext, row: RateTable) -> None:
+        """Keep one row even if two phones each delete a different one: pricing needs it."""
+        row_count = await context.session.scalar(
+            select(func.count()).where(RateTable.user_id == context.user_id)
+        )
+        if row_count == 1:
+            raise ApiError(409, "last_rate_table", "Your only set of rates can't be deleted.")
+        await super().delete_row(context, row)
 
 
 class PreferencesService(RecordService[Preferences]):
