@@ -17,7 +17,9 @@ jest.mock('expo-file-system', () => {
     write = (text) => contentByUri.set(this.uri, text);
     move = async (destination) => contentByUri.set(destination.uri, contentByUri.get(this.uri));
     delete = () =>
-      [...contentByUri.keys()].filter((uri) => uri.startsWith(this.uri)).forEach((uri) => contentByUri.delete(uri));
+      [...contentByUri.keys()]
+        .filter((uri) => uri.startsWith(this.uri))
+        .forEach((uri) => contentByUri.delete(uri));
   }
   return { File: Entry, Directory: Entry, Paths: { cache: 'cache' }, files: contentByUri };
 });

@@ -3,6 +3,7 @@ import pick from 'lodash/pick';
 
 import { applyServerChanges, getRecordKey, rebuildRecord } from './localState';
 import { PUSH_QUEUE, classifyMutations } from './outboxOrder';
+import { recoverMissingPhotos } from './photoRecovery';
 import { CURSOR_KEY } from './pull';
 import { RECORD_TYPES } from './recordTypes';
 import { getErrorCode, getErrorMessage, isRefusal } from '../api/errors';
@@ -56,7 +57,8 @@ const saveRefusal = (store, mutation, error) =>
   });
 
 /** Sends every ready mutation through `POST /sync/push`, one batch at a time. */
-export async function pushMutations({ api, store, userId }) {
+export async function pushMutations(account) {
+  const { api, store, userId } = account;
   let maxBatchSize = MAX_BATCH_SIZE;
   for (;;) {
     const ready = (await listQueue(store, PUSH_QUEUE)).filter(({ state }) => state === 'ready');
@@ -68,6 +70,7 @@ export async function pushMutations({ api, store, userId }) {
     try {
       const response = await api.post('/sync/push', { cursor, mutations }, { userId });
       await saveOutcome(store, batch, response.data);
+      await recoverMissingPhotos(account, response.data.results);
     } catch (error) {
       if (!isRefusal(error) || getErrorCode(error) === 'epoch_changed') throw error;
       // The whole request was refused, so send mutations singly to find the cause.

@@ -13,7 +13,9 @@ function renderValue(value) {
 }
 
 export const html = (strings, ...values) =>
-  new Markup(strings.reduce((source, text, index) => source + renderValue(values[index - 1]) + text));
+  new Markup(
+    strings.reduce((source, text, index) => source + renderValue(values[index - 1]) + text),
+  );
 
 const PAGE_STYLE = new Markup(`
   @page { size: A4; margin: 16mm; }
@@ -56,7 +58,13 @@ export const renderPage = ({ title, details, content }) =>
           <strong>Dutyline</strong>
         </header>
         <dl>
-          ${details.filter(([, value]) => value).map(([label, value]) => html`<dt>${label}</dt><dd>${value}</dd>`)}
+          ${details
+            .filter(([, value]) => value)
+            .map(
+              ([label, value]) =>
+                html`<dt>${label}</dt>
+                  <dd>${value}</dd>`,
+            )}
         </dl>
         ${content}
       </body>

@@ -8,7 +8,10 @@ import {
   priceOvertimeEntry,
 } from '../pay';
 
-const AUTOMATIC_ALLOWANCE_LABELS = { meal: 'Meal allowance', broken_shift: 'Broken shift allowance' };
+const AUTOMATIC_ALLOWANCE_LABELS = {
+  meal: 'Meal allowance',
+  broken_shift: 'Broken shift allowance',
+};
 
 const listShiftLines = ({ shift, pay, overtimeEntries, allowances }, rateTable) => [
   ...pay.segments.map((segment) => ({

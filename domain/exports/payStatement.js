@@ -44,7 +44,11 @@ const renderTotals = (totals) =>
   html`<table>
     <tbody>
       ${Object.entries(TOTAL_LABELS).map(
-        ([field, label]) => html`<tr><td>${label}</td><td class="number">${formatMoney(totals[field])}</td></tr>`,
+        ([field, label]) =>
+          html`<tr>
+            <td>${label}</td>
+            <td class="number">${formatMoney(totals[field])}</td>
+          </tr>`,
       )}
       <tr>
         <th>Gross estimate · ${formatDuration(totals.total_minutes)}</th>
@@ -55,12 +59,15 @@ const renderTotals = (totals) =>
 
 function describeGaps(days) {
   const dayCount = countUnenteredDays(days);
-  return dayCount > 0 ? `It leaves out ${formatCount(dayCount, 'day')} with no roster line entered.` : '';
+  return dayCount > 0
+    ? `It leaves out ${formatCount(dayCount, 'day')} with no roster line entered.`
+    : '';
 }
 
 /** Returns the HTML of the statement for `days`, which are the dates of one pay period. */
 export function buildPayStatement({ days, profile }) {
-  const describeRates = (describe) => uniq(days.map(({ rateTable }) => describe(rateTable))).join(', then ');
+  const describeRates = (describe) =>
+    uniq(days.map(({ rateTable }) => describe(rateTable))).join(', then ');
   const groups = listPayLineGroups(days);
   return renderPage({
     title: 'Pay estimate',
@@ -77,6 +84,12 @@ export function buildPayStatement({ days, profile }) {
       <h2>Summary</h2>
       ${renderTotals(sumSchedule(days))}
       <h2>Day by day</h2>
-      ${groups.length > 0 ? html`<table>${groups.map(renderGroup)}</table>` : 'No shifts or leave.'}`,
+      ${
+        groups.length > 0
+          ? html`<table>
+              ${groups.map(renderGroup)}
+            </table>`
+          : 'No shifts or leave.'
+      }`,
   });
 }

@@ -1,3 +1,6 @@
-export function IncidentExportButton() {
-  return null;
+import { ExportButton } from './ExportButton';
+import { exportIncident } from '../../services/exports.service';
+
+export function IncidentExportButton({ incident }) {
+  return <ExportButton label="Share as PDF" exportFile={exportIncident} subject={incident} />;
 }

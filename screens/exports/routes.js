@@ -1,1 +1,3 @@
-export const EXPORT_ROUTES = {};
+import { ExportsScreen } from './ExportsScreen';
+
+export const EXPORT_ROUTES = { Exports: ExportsScreen };

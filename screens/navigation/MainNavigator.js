@@ -6,7 +6,9 @@ import { StyleSheet } from 'react-native';
 import { DrawerMenu } from './DrawerMenu';
 import { AdminTabs, DriverTabs } from './TabNavigators';
 import { STACK_ROUTES } from './routes';
+import { useHolidayRefresh } from '../../services/holidays.service';
 import { useSettings } from '../../services/profile.service';
+import { useSwapShiftUpload } from '../../services/swaps.service';
 import { colors, navigationTheme } from '../../styles/theme';
 import { NotificationListener } from '../notifications/NotificationListener';
 import { ReminderScheduler } from '../notifications/ReminderScheduler';
@@ -16,6 +18,8 @@ const Drawer = createDrawerNavigator();
 
 function HomeDrawer() {
   const { profile } = useSettings();
+  useHolidayRefresh();
+  useSwapShiftUpload();
   return (
     <>
       <NotificationListener />
