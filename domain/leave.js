@@ -65,12 +65,15 @@ export const leaveFormSchema = yup.object({
   ),
 });
 
-/** Returns the paid minutes of the shifts that leave on `day` replaces. */
-export function countRosteredMinutes({ entries, inactiveShifts, rateTable }) {
-  const shifts = [...entries.map((entry) => entry.shift), ...inactiveShifts];
+export const listReplacedShifts = (day) =>
+  day.inactiveShifts.filter((shift) => shift.status === 'planned');
+
+/** Returns the paid minutes of the shifts that leave on `day` replaces, or would replace. */
+function countRosteredMinutes(day) {
+  const shifts = [...day.entries.map((entry) => entry.shift), ...listReplacedShifts(day)];
   return sumBy(
-    shifts.filter((shift) => shift.status === 'planned'),
-    (shift) => estimateShiftPay({ shift, rateTable }).paid_minutes,
+    shifts,
+    (shift) => estimateShiftPay({ shift, rateTable: day.rateTable }).paid_minutes,
   );
 }
 

@@ -1,12 +1,22 @@
 // The words that describe shifts and days on the roster.
-import capitalize from 'lodash/capitalize';
 import uniqBy from 'lodash/uniqBy';
 
 import { addDays, countDaysBetween, getDatePart } from './calendar';
 import { formatDate, formatRoutes, formatTime, formatWeekday } from './format';
 
 const SMALL_HOURS_END = '03:00';
-const DAY_CODE_LABELS = { RDO: 'RDO', ADO: 'ADO', SPARE: 'Spare', OFF: 'Off' };
+const FREE_DAY_LABELS = {
+  OFF: { label: 'Day off', shortLabel: 'Off' },
+  RDO: { label: 'Day off · RDO', shortLabel: 'RDO' },
+  ADO: { label: 'Day off · ADO', shortLabel: 'ADO' },
+  SPARE: { label: 'Spare', shortLabel: 'Spare' },
+  LEAVE: { label: 'Rostered leave', shortLabel: 'Leave' },
+};
+
+export const AUTOMATIC_ALLOWANCE_LABELS = {
+  meal: 'Meal allowance',
+  broken_shift: 'Broken shift allowance',
+};
 
 export const INACTIVE_SHIFT_LABELS = {
   cancelled: 'Removed',
@@ -42,10 +52,7 @@ export const describeRelativeDate = (date, today) =>
 export function describeFreeDay({ roster }) {
   if (!roster) return { label: 'No shift', shortLabel: '' };
   if (roster.status === 'not_entered') return { label: 'Line not entered', shortLabel: '?' };
-  const code = roster.status === 'off' ? (roster.day_code ?? 'OFF').toUpperCase() : 'OFF';
-  const shortLabel = DAY_CODE_LABELS[code] ?? capitalize(code);
-  if (code === 'SPARE') return { label: 'Spare', shortLabel };
-  return { label: joinDetails('Day off', code !== 'OFF' && code), shortLabel };
+  return (roster.status === 'off' && FREE_DAY_LABELS[roster.day_code]) || FREE_DAY_LABELS.OFF;
 }
 
 /** `Line 4 of 12`, `Line 204` or `Lines 12 to 4`, or null if no roster covers `days`. */

@@ -16,13 +16,10 @@ const extendByOvertime = (shift) => ({
 });
 
 /**
- * Returns why `shift` cannot be worked, or null. `days` must cover its neighbouring dates.
- * `overtime_minutes` on either shift counts as part of it.
+ * Returns a message that names a shift that `shift` overlaps, or null. `days` must cover its
+ * neighbouring dates. `overtime_minutes` on either shift counts as part of it.
  */
-export function findShiftConflict(shift, days) {
-  if (days.find((day) => day.date === shift.date)?.leave) {
-    return `You’re on leave on ${formatDate(shift.date)}. Remove the leave first.`;
-  }
+export function findShiftOverlap(shift, days) {
   const other = listWorkedShifts(days).find(
     (item) =>
       item.id !== shift.id && doShiftsOverlap(extendByOvertime(item), extendByOvertime(shift)),
@@ -31,6 +28,12 @@ export function findShiftConflict(shift, days) {
   const overtimeNote = other.overtime_minutes > 0 ? ', and its overtime' : '';
   return `This overlaps your shift on ${formatDate(other.date)}, ${formatShiftTimes(other)}${overtimeNote}.`;
 }
+
+/** Returns why `shift` cannot be worked, or null. */
+export const findShiftConflict = (shift, days) =>
+  days.find((day) => day.date === shift.date)?.leave
+    ? `You’re on leave on ${formatDate(shift.date)}. Remove the leave first.`
+    : findShiftOverlap(shift, days);
 
 /** Returns the fields that the shift form edits, in a shape that can be compared. */
 function getComparableFields(shift) {

@@ -1,8 +1,12 @@
 import { useLocalMutation, useLocalQuery } from './localQuery';
 import { SCHEDULE_TOPICS, loadSchedule } from './schedule.service';
 import { useScheduleMutation } from './shifts.service';
-import { buildLeaveEntries, findLeaveRange } from '../domain/leave';
+import { UserError } from '../api/errors';
+import { buildLeaveEntries, findLeaveRange, listReplacedShifts } from '../domain/leave';
 import { deriveRecordId } from '../domain/recordIds';
+import { getNeighbourRange } from '../domain/restLimits';
+import { filterDaysInRange } from '../domain/schedule';
+import { findShiftOverlap } from '../domain/shiftChanges';
 
 /** Resolves with the `day` of `date`, and the `leaveRange` that its leave is part of, or null. */
 async function loadLeaveDay(account, date) {
@@ -43,5 +47,17 @@ export async function markLeave(account, { from, to, ...values }) {
   return account.store.write((writer) => replaceLeave(writer, { range, entries }, account));
 }
 
+/** Removes the leave in `range`, unless a shift that it replaced would then overlap another. */
+export async function removeLeave(account, range) {
+  const days = await loadSchedule(account, getNeighbourRange(range));
+  const conflict = filterDaysInRange(days, range)
+    .flatMap(listReplacedShifts)
+    .map((shift) => findShiftOverlap(shift, days))
+    .find(Boolean);
+  if (conflict) throw new UserError(conflict);
+  return account.store.write((writer) => replaceLeave(writer, { range, entries: [] }, account));
+}
+
+export const useRemoveLeave = () => useScheduleMutation(removeLeave);
 export const useMarkLeave = () => useScheduleMutation(markLeave);
 export const useReplaceLeave = () => useLocalMutation(replaceLeave);

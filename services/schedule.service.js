@@ -3,6 +3,7 @@ import unionBy from 'lodash/unionBy';
 
 import { HOLIDAY_TOPICS, loadHolidayLookup } from './holidays.service';
 import { useLocalQuery } from './localQuery';
+import { memoizeUntilChange } from './storeCache';
 import { listDates } from '../domain/calendar';
 import { generateRosterDay } from '../domain/roster';
 import { buildSchedule } from '../domain/schedule';
@@ -18,24 +19,10 @@ export const SCHEDULE_TOPICS = [
   ...HOLIDAY_TOPICS,
 ];
 
-const patternCacheByStore = new WeakMap();
-
 /** Patterns are large and rarely change, so they are parsed once per change, not once per week. */
-export function loadPatterns(store) {
-  if (!patternCacheByStore.has(store)) {
-    const cache = { patterns: null };
-    patternCacheByStore.set(store, cache);
-    store.subscribe((topics) => {
-      if (topics.has('roster_pattern')) cache.patterns = null;
-    });
-  }
-  const cache = patternCacheByStore.get(store);
-  cache.patterns ??= store.list('roster_pattern').catch((error) => {
-    cache.patterns = null;
-    throw error;
-  });
-  return cache.patterns;
-}
+export const loadPatterns = memoizeUntilChange(['roster_pattern'], (store) =>
+  store.list('roster_pattern'),
+);
 
 /** @returns {Promise<import('../domain/schedule').ScheduleDay[]>} One day per date of `range`. */
 export async function loadSchedule(account, range) {

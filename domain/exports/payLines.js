@@ -7,11 +7,7 @@ import {
   listAutomaticAllowances,
   priceOvertimeEntry,
 } from '../pay';
-
-const AUTOMATIC_ALLOWANCE_LABELS = {
-  meal: 'Meal allowance',
-  broken_shift: 'Broken shift allowance',
-};
+import { AUTOMATIC_ALLOWANCE_LABELS } from '../scheduleText';
 
 const listShiftLines = ({ shift, pay, overtimeEntries, allowances }, rateTable) => [
   ...pay.segments.map((segment) => ({

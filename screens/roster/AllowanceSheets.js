@@ -1,5 +1,4 @@
 import { AttachmentSheet } from './AttachmentSheet';
-import { AUTOMATIC_ALLOWANCE_LABELS } from './PayBreakdown';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -9,6 +8,7 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { formatInterval, formatMoney } from '../../domain/format';
 import { parseCents } from '../../domain/input';
 import { listAutomaticAllowances } from '../../domain/pay';
+import { AUTOMATIC_ALLOWANCE_LABELS } from '../../domain/scheduleText';
 import { buildAllowanceRemoval } from '../../domain/shiftChanges';
 import { allowanceFormSchema } from '../../domain/shiftForm';
 import { useSaveAttachment, useUpdateShift } from '../../services/shifts.service';

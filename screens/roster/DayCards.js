@@ -26,6 +26,7 @@ export function DayCards({ day, links, warnedShiftIds = [], onOpenDay }) {
           key={entry.shift.id}
           entry={entry}
           isHoliday={holidays.length > 0}
+          isSpare={entry.shift.source === 'roster' && day.roster?.day_code === 'SPARE'}
           hasRestWarning={warnedShiftIds.includes(entry.shift.id)}
           onPress={() => links.openShift(entry.shift)}
         />

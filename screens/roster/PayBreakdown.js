@@ -19,13 +19,8 @@ import {
   listAutomaticAllowances,
   priceOvertimeEntry,
 } from '../../domain/pay';
-import { joinDetails } from '../../domain/scheduleText';
+import { AUTOMATIC_ALLOWANCE_LABELS, joinDetails } from '../../domain/scheduleText';
 import { spacing } from '../../styles/theme';
-
-export const AUTOMATIC_ALLOWANCE_LABELS = {
-  meal: 'Meal allowance',
-  broken_shift: 'Broken shift allowance',
-};
 
 const describeRate = (minutes, multiplier) =>
   `${formatDuration(minutes)} × ${formatMultiplier(multiplier)}`;

@@ -44,13 +44,14 @@ function describeForScreenReader({ shift, pay }, { isHoliday, hasRestWarning }) 
     .join(', ');
 }
 
-export function ShiftCard({ entry, isHoliday, hasRestWarning, onPress }) {
+export function ShiftCard({ entry, isHoliday, isSpare, hasRestWarning, onPress }) {
   const { shift, overtimeEntries, pay } = entry;
   const kind = getShiftKind(shift);
   const overtimeMinutes = sumBy(overtimeEntries, 'minutes');
   const details = [
     { icon: 'cafe-outline', text: shift.breaks.map(formatInterval).join(', ') },
     { icon: 'bus-outline', text: shift.routes.join(', ') },
+    { icon: 'hourglass-outline', text: isSpare && 'Spare' },
     { icon: 'time-outline', text: overtimeMinutes > 0 && `+${formatDuration(overtimeMinutes)}` },
     { icon: 'swap-horizontal', text: shift.source === 'swap' && 'Swapped in' },
     { icon: 'bed-outline', color: 'warning', text: hasRestWarning && 'Rest warning' },
