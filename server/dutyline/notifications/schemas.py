@@ -29,7 +29,12 @@ class SeenNotifications(Schema):
     ids: Annotated[list[UUID], Field(max_length=MAX_LISTED_NOTIFICATIONS)]
 
 
-class NotificationsChangedEvent(Schema):
-    """Tells the app to request `GET /notifications`."""
+class NotificationEvent(Schema):
+    type: Literal["notification.new"] = "notification.new"
+    notification: NotificationResponse
 
-    type: Literal["notifications.changed"] = "notifications.changed"
+
+class NotificationSeenEvent(Schema):
+    """Some of the user's notifications were deleted, so their badges are out of date."""
+
+    type: Literal["notification.seen"] = "notification.seen"

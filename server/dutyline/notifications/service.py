@@ -14,7 +14,8 @@ from dutyline.notifications.models import Notification
 from dutyline.notifications.schemas import (
     MAX_LISTED_NOTIFICATIONS,
     NotificationKind,
-    NotificationsChangedEvent,
+    NotificationEvent,
+    NotificationSeenEvent,
     UnseenNotifications,
 )
 
@@ -42,8 +43,10 @@ async def store_notifications(
     values |= {"body": truncate_body(body), "created_at": func.clock_timestamp()}
     rows = [{"id": uuid4(), "user_id": user_id, **values} for user_id in recipient_ids]
     async with bypass_row_security(session):
-        await session.execute(insert(Notification).values(rows))
-    publish_after_commit(session, recipient_ids, NotificationsChangedEvent())
+        stored = await session.scalars(insert(Notification).values(rows).returning(Notification))
+    for notification in stored:
+        event = NotificationEvent.model_validate({"notification": notification})
+        publish_after_commit(session, [notification.user_id], event)
 
 
 async def notify_users(
@@ -97,7 +100,7 @@ async def withdraw_notifications(
             )
             .returning(Notification.user_id)
         )
-    publish_after_commit(session, affected_user_ids, NotificationsChangedEvent())
+    publish_after_commit(session, affected_user_ids, NotificationSeenEvent())
 
 
 async def list_unseen_notifications(context: RequestContext) -> UnseenNotifications:
@@ -123,4 +126,4 @@ async def delete_seen_notifications(context: RequestContext, ids: list[UUID]) ->
             Notification.user_id == context.user_id, Notification.id.in_(ids)
         )
     )
-    publish_after_commit(context.session, [context.user_id], NotificationsChangedEvent())
+    publish_after_commit(context.session, [context.user_id], NotificationSeenEvent())
