@@ -1,5 +1,26 @@
+import { Conversation } from './Conversation';
+import { EmptyState } from '../../components/EmptyState';
+import { NoAdminBanner } from '../../components/NoAdminBanner';
 import { Screen } from '../../components/Screen';
+import { useAccount } from '../../context/AccountContext';
+import { useThreadAddress } from '../../services/chat.service';
 
 export function ChatScreen() {
-  return <Screen title="Depot admin" />;
+  const address = useThreadAddress(useAccount().userId);
+  return (
+    <Screen title="Depot admin" isScrollable={false}>
+      <Conversation
+        key={address.depot_id}
+        address={address}
+        notice={<NoAdminBanner subject="your messages" />}
+        emptyState={
+          <EmptyState
+            icon="chatbubble-outline"
+            title="Message your depot admin"
+            message="Ask a question or send a photo. Only you and your depot’s admins can read this chat."
+          />
+        }
+      />
+    </Screen>
+  );
 }

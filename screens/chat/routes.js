@@ -1,1 +1,4 @@
-export const CHAT_ROUTES = {};
+import { NewThreadScreen } from './NewThreadScreen';
+import { ThreadScreen } from './ThreadScreen';
+
+export const CHAT_ROUTES = { Thread: ThreadScreen, NewThread: NewThreadScreen };

@@ -1,0 +1,140 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+
+import { useLocalMutation, useLocalQuery } from './localQuery';
+import { useServerPages } from './pagedQuery';
+import { queuePhotos } from './photos.service';
+import { useSettings } from './profile.service';
+import { useIsOnline } from './sync.service';
+import { useAccount } from '../context/AccountContext';
+import { getThreadKey, getThreadRole } from '../domain/chat';
+import { catchUpThread, fetchMessagePage, getThreadStateKey, loadThread } from '../sync/chatHistory';
+import { reportDelivery, reportRead } from '../sync/chatReceipts';
+import { getSocket } from '../sync/chatSocket';
+
+const PAGE_SIZE = 50;
+
+export const INBOX_PATH = '/chat/threads';
+export const UNREAD_PATH = '/chat/unread';
+export const HISTORY_KEY = 'chatHistory';
+
+export const getDraftKey = (address) => `chat_draft/${getThreadKey(address)}`;
+
+function useSocketStatus() {
+  const { status } = getSocket(useAccount());
+  return useSyncExternalStore(status.subscribe, status.getValue);
+}
+
+export function useIsChatOffline() {
+  const isOnline = useIsOnline();
+  return useSocketStatus() === 'closed' || !isOnline;
+}
+
+/** Returns the address of the thread that `driverId` has at the user's depot. */
+export function useThreadAddress(driverId) {
+  const depotId = useSettings().profile.depot_id;
+  return useMemo(() => ({ depot_id: depotId, driver_id: driverId }), [depotId, driverId]);
+}
+
+/**
+ * Reads the end of a thread from SQLite and fetches what that part lacks. `local.data` is
+ * `{ thread, messages }`, and `remote` is the request that is loading or that failed.
+ */
+export function useThread(address) {
+  const account = useAccount();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const local = useLocalQuery({
+    key: ['thread', address, limit],
+    topics: ['message', getThreadStateKey(address)],
+    load: () => loadThread(account, address, limit),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  const latestPage = useQuery({
+    queryKey: [HISTORY_KEY, address],
+    queryFn: () => catchUpThread(account, address.driver_id),
+  });
+  const cursor = local.data?.missingSequence ?? null;
+  const missingPage = useQuery({
+    queryKey: [HISTORY_KEY, address, cursor],
+    queryFn: async () => (await fetchMessagePage(account, address.driver_id, cursor)).next_cursor,
+    enabled: cursor !== null,
+    gcTime: 0,
+  });
+  return {
+    local,
+    remote: cursor === null ? latestPage : missingPage,
+    hasMissingMessages: cursor !== null,
+    loadOlder() {
+      if (local.data?.messages.length === limit) setLimit(limit + PAGE_SIZE);
+    },
+  };
+}
+
+/** Reports the other side's messages as read while `isVisible`. */
+export function useReadReceipts(address, { thread, messages } = {}, isVisible) {
+  const account = useAccount();
+  const role = getThreadRole(address, account.userId);
+  const sequence = messages?.find((message) => message.sender_role !== role)?.sequence;
+  const isUnread = sequence > (thread?.[`${role}_read_sequence`] ?? 0);
+  // A receipt is lost if the socket was already dead, so reconnecting reports it again.
+  const socketStatus = useSocketStatus();
+  useEffect(() => {
+    if (isVisible && isUnread) Promise.allSettled([reportRead(account, address, sequence)]);
+  }, [account, address, isUnread, isVisible, sequence, socketStatus]);
+}
+
+/** Queues a message with its photo and clears the thread's draft, in `writer`'s transaction. */
+export async function queueMessage(writer, { address, body, photo }, { userId }) {
+  const [lastMessage] = await writer.list('message', {
+    parentIds: [getThreadKey(address)],
+    isDescending: true,
+    limit: 1,
+  });
+  if (photo) await queuePhotos(writer, [photo]);
+  await writer.create('message', {
+    depot_id: address.depot_id,
+    thread_driver_id: address.driver_id,
+    sender_id: userId,
+    sender_role: getThreadRole(address, userId),
+    body: body.trim(),
+    photo_id: photo?.id ?? null,
+    sent_at: new Date().toISOString(),
+    queue_index: (lastMessage?.queue_index ?? 0) + 1,
+  });
+  await writer.setValue(getDraftKey(address), null);
+}
+
+export const useSendMessage = () => useLocalMutation(queueMessage);
+
+/** Pages the depot's threads, and reports the messages that they preview as delivered. */
+export function useInbox() {
+  const account = useAccount();
+  const query = useServerPages(INBOX_PATH);
+  const socketStatus = useSocketStatus();
+  useEffect(() => {
+    for (const { thread, unread_count } of query.data ?? []) {
+      if (unread_count > 0) reportDelivery(account, thread, thread.last_sequence);
+    }
+  }, [account, query.data, socketStatus]);
+  return query;
+}
+
+/** `data` is `{ chat, inbox }`. */
+export function useUnreadCounts() {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: [UNREAD_PATH],
+    queryFn: async ({ signal }) => (await api.get(UNREAD_PATH, { signal })).data,
+  });
+}
+
+export function useMemberSearch(search) {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: ['/chat/members', search],
+    queryFn: async ({ signal }) =>
+      (await api.get('/chat/members', { params: { search }, signal })).data,
+    placeholderData: keepPreviousData,
+  });
+}
