@@ -51,10 +51,13 @@ export function findMissingSequence(messages, lastSequence, limit) {
   return expectedSequence > 0 && messages.length < limit ? expectedSequence : null;
 }
 
-/** Returns `refused`, `offline`, `sending`, `sent`, `delivered` or `read` for an outgoing message. */
-export function getDeliveryStatus(message, thread, isOffline) {
+/**
+ * Returns `refused`, `offline`, `sending`, `sent`, `delivered` or `read` for an outgoing message.
+ * `refusedIds` are the queued records that the server refused.
+ */
+export function getDeliveryStatus(message, { thread, isOffline, refusedIds }) {
   if (!message.sequence) {
-    if (message.sync === 'needs_attention') return 'refused';
+    if (refusedIds.includes(message.id) || refusedIds.includes(message.photo_id)) return 'refused';
     return isOffline ? 'offline' : 'sending';
   }
   const recipientRole = message.sender_role === 'driver' ? 'admin' : 'driver';

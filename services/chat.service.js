@@ -1,9 +1,9 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { useLocalMutation, useLocalQuery } from './localQuery';
 import { useServerPages } from './pagedQuery';
-import { queuePhotos } from './photos.service';
+import { deletePhotoFiles, queuePhotos } from './photos.service';
 import { useSettings } from './profile.service';
 import { useIsOnline } from './sync.service';
 import { useAccount } from '../context/AccountContext';
@@ -11,6 +11,7 @@ import { getThreadKey, getThreadRole } from '../domain/chat';
 import { catchUpThread, fetchMessagePage, getThreadStateKey, loadThread } from '../sync/chatHistory';
 import { reportDelivery, reportRead } from '../sync/chatReceipts';
 import { getSocket } from '../sync/chatSocket';
+import { discardUpload } from '../sync/outboxReview';
 
 const PAGE_SIZE = 50;
 
@@ -106,6 +107,19 @@ export async function queueMessage(writer, { address, body, photo }, { userId })
 }
 
 export const useSendMessage = () => useLocalMutation(queueMessage);
+
+/** Deletes an unsent message, and its photo unless the server has that already. */
+export function useDiscardMessage() {
+  const account = useAccount();
+  return useMutation({
+    async mutationFn({ id, photo_id }) {
+      await discardUpload(account.store, { record_type: 'message', record_id: id });
+      if (!photo_id) return;
+      await discardUpload(account.store, { record_type: 'photo', record_id: photo_id });
+      await deletePhotoFiles(account, [{ id: photo_id }]);
+    },
+  });
+}
 
 /** Pages the depot's threads, and reports the messages that they preview as delivered. */
 export function useInbox() {

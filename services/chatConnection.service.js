@@ -15,9 +15,12 @@ const RELOAD_INTERVAL_MS = 500;
 /** Creates the socket listener that presents notifications and reloads what an event outdated. */
 function createEventListener(account, queryClient) {
   const createReload = (isAffected, onReload) =>
-    throttle(() => {
+    throttle(async () => {
       onReload?.();
-      queryClient.invalidateQueries({ predicate: ({ queryKey }) => isAffected(queryKey[0]) });
+      const filters = { predicate: ({ queryKey }) => isAffected(queryKey[0]) };
+      // Invalidation alone keeps a first load that is in flight, which may predate the event.
+      await queryClient.cancelQueries(filters);
+      await queryClient.invalidateQueries(filters);
     }, RELOAD_INTERVAL_MS);
   const reloads = {
     counts: createReload((key) => [INBOX_PATH, UNREAD_PATH].includes(key)),
@@ -28,8 +31,9 @@ function createEventListener(account, queryClient) {
 
   let lastHeartbeat = null;
   function handleHeartbeat(heartbeat) {
-    // The first heartbeat of a socket follows a time in which any event may have been missed.
-    if (heartbeat.latest_notification_id !== lastHeartbeat?.latest_notification_id) {
+    // Any event may have been missed before a socket's first heartbeat.
+    const isFirst = lastHeartbeat === null;
+    if (isFirst || heartbeat.latest_notification_id !== lastHeartbeat.latest_notification_id) {
       reloads.everything();
     } else if (heartbeat.inbox_version !== lastHeartbeat.inbox_version) {
       reloads.threads();

@@ -1,7 +1,8 @@
 import pick from 'lodash/pick';
 
 import { getBackoffDelay } from './backoff';
-import { UserError } from '../api/errors';
+import { uploadPhoto } from './photoUpload';
+import { UserError, getErrorCode } from '../api/errors';
 import { createSocketClient } from '../api/socket';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
@@ -34,7 +35,7 @@ function sendOverSocket(socket, message) {
       if (event.type === 'message.sent' && event.message.id === message.id) {
         resolve(event.message);
       } else if (event.type === 'error' && event.message_id === message.id) {
-        reject(new UserError(event.error.message));
+        reject(new UserError(event.error.message, { cause: event.error }));
       } else if (event.type === 'socket.closed') {
         reject(new Error(`The socket closed before message ${message.id} was acknowledged`));
       } else {
@@ -47,11 +48,23 @@ function sendOverSocket(socket, message) {
   });
 }
 
-/** Sends a queued message. It uses HTTP while the socket is closed, as in the background task. */
-export async function uploadMessage({ record_id, fields }, account) {
-  const message = { id: record_id, ...pick(fields, WIRE_FIELDS) };
+/** Uses HTTP while the socket is closed, as it is in the background task. */
+async function sendMessage(account, message) {
   const socket = getSocket(account);
   if (socket.status.getValue() === 'open') return sendOverSocket(socket, message);
   const response = await account.api.post('/chat/messages', message, { userId: account.userId });
   return response.data;
+}
+
+/** Sends a queued message and resolves with the server's row. The server ignores a resend. */
+export async function uploadMessage({ record_id, fields }, account) {
+  const message = { id: record_id, ...pick(fields, WIRE_FIELDS) };
+  try {
+    return await sendMessage(account, message);
+  } catch (error) {
+    // The server purges a photo that no record has claimed for weeks.
+    if ((getErrorCode(error) ?? error.cause?.code) !== 'photo_missing') throw error;
+    await uploadPhoto(account, message.photo_id);
+    return sendMessage(account, message);
+  }
 }

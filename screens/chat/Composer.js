@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
@@ -18,6 +18,7 @@ import { TOUCH_TARGET, colors, radius, spacing } from '../../styles/theme';
 
 const EMPTY_DRAFT = { body: '', photo: null };
 const COUNTER_THRESHOLD = 200;
+const LINE_HEIGHT = 24;
 
 /** Writes a message. The draft is stored as it changes, so it survives a relaunch. */
 export function Composer({ address }) {
@@ -82,6 +83,8 @@ function DraftEditor({ address, initialDraft }) {
     target: getDraftKey(address),
     onPicked: ([photo]) => updateDraft({ photo }),
   });
+  // A multiline input can keep its height after its text is cleared.
+  const emptyHeight = LINE_HEIGHT * useWindowDimensions().fontScale + 2 * spacing.md;
   const length = draft.body.trim().length;
   const canSend = (length > 0 || draft.photo !== null) && length <= MAX_MESSAGE_LENGTH;
 
@@ -117,7 +120,7 @@ function DraftEditor({ address, initialDraft }) {
           keyboardAppearance="dark"
           placeholderTextColor={colors.secondary}
           selectionColor={colors.accent}
-          style={styles.input}
+          style={[styles.input, draft.body === '' && { height: emptyHeight }]}
           value={draft.body}
           onChangeText={(body) => updateDraft({ body })}
         />
@@ -151,12 +154,12 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
-    maxHeight: 132,
-    paddingTop: 14,
-    paddingBottom: spacing.md,
+    maxHeight: 5 * LINE_HEIGHT + 2 * spacing.md,
+    paddingVertical: spacing.md,
     paddingLeft: 0,
     paddingRight: spacing.sm,
     fontSize: 16,
+    lineHeight: LINE_HEIGHT,
     color: colors.text,
     textAlignVertical: 'top',
     outlineWidth: 0,

@@ -50,7 +50,7 @@ export const MessageBubble = memo(function MessageBubble({
           {mark && <Icon name={mark.icon} size={15} color="onAccent" />}
         </Row>
       </View>
-      {status === 'refused' && <RefusedMessageActions messageId={message.id} />}
+      {status === 'refused' && <RefusedMessageActions message={message} />}
     </>
   );
 });

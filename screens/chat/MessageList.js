@@ -14,6 +14,7 @@ import { formatTime } from '../../domain/format';
 import { instantToWallClock } from '../../domain/timeZone';
 import { useToday } from '../../hooks/useNow';
 import { useSettings } from '../../services/profile.service';
+import { useUploads } from '../../services/uploads.service';
 import { colors, radius, spacing } from '../../styles/theme';
 
 const SCROLLED_BACK_OFFSET = 400;
@@ -41,6 +42,7 @@ export function MessageList({ address, thread, messages, isOffline, olderQuery, 
   const listRef = useRef(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const [viewedPhotoId, setViewedPhotoId] = useState(null);
+  const refusedIds = useUploads().data?.refused.map(({ record_id }) => record_id) ?? [];
   const role = getThreadRole(address, userId);
   // Time zone conversion is slow on Hermes, and every row needs it on each render.
   const getWallClock = useMemo(
@@ -69,7 +71,7 @@ export function MessageList({ address, thread, messages, isOffline, olderQuery, 
         <MessageBubble
           message={message}
           time={formatTime(wallClock)}
-          status={isOutgoing ? getDeliveryStatus(message, thread, isOffline) : null}
+          status={isOutgoing ? getDeliveryStatus(message, { thread, isOffline, refusedIds }) : null}
           isFromOtherAdmin={isOutgoing && message.sender_id !== userId}
           onViewPhoto={setViewedPhotoId}
         />

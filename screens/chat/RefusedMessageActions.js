@@ -2,14 +2,15 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Stack';
 import { useFeedback } from '../../context/FeedbackContext';
-import { useDiscardUpload, useRetryUpload, useUploads } from '../../services/uploads.service';
+import { useDiscardMessage } from '../../services/chat.service';
+import { useRetryUpload, useUploads } from '../../services/uploads.service';
 
-/** Says why the server refused a message, and lets the sender retry or delete it. */
-export function RefusedMessageActions({ messageId }) {
+/** Says why the server refused a message or its photo, and lets the sender retry or delete it. */
+export function RefusedMessageActions({ message }) {
   const { confirm, showError } = useFeedback();
-  const upload = useUploads().data?.refused.find(({ record_id }) => record_id === messageId);
+  const upload = useUploads().data?.refused.find(({ record_id }) => [message.id, message.photo_id].includes(record_id));
   const retryUpload = useRetryUpload();
-  const discardUpload = useDiscardUpload();
+  const discardMessage = useDiscardMessage();
   if (!upload) return null;
 
   async function handleDelete() {
@@ -19,7 +20,7 @@ export function RefusedMessageActions({ messageId }) {
       confirmLabel: 'Delete message',
       isDestructive: true,
     });
-    if (isConfirmed) discardUpload.mutate(upload, { onError: showError });
+    if (isConfirmed) discardMessage.mutate(message, { onError: showError });
   }
 
   return (

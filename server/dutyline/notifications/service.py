@@ -13,8 +13,8 @@ from dutyline.notifications.event_bus import publish_after_commit
 from dutyline.notifications.models import Notification
 from dutyline.notifications.schemas import (
     MAX_LISTED_NOTIFICATIONS,
-    NotificationKind,
     NotificationEvent,
+    NotificationKind,
     NotificationSeenEvent,
     UnseenNotifications,
 )

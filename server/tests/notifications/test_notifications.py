@@ -1,10 +1,13 @@
+from datetime import timedelta
 from uuid import uuid4
 
 from sqlalchemy import delete, update
 
 from dutyline.accounts.authentication import authenticate_token
 from dutyline.accounts.models import User
+from dutyline.notifications.models import Notification
 from dutyline.notifications.service import notify_depot_admins, notify_users
+from dutyline.notifications.tasks import delete_expired_notifications
 from tests.factories import begin_privileged_transaction, create_depot, create_signed_in_user
 
 
@@ -125,3 +128,19 @@ async def test_seen_ignores_the_notification_of_another_user(client, driver, adm
 
     assert response.status_code == 204
     assert await list_titles(client, driver) == ["Swap approved"]
+
+
+async def test_notifications_expire_after_30_days(client, driver):
+    await notify_driver(driver, "Old")
+    async with begin_privileged_transaction() as session:
+        await session.execute(
+            update(Notification)
+            .where(Notification.user_id == driver.id)
+            .values(created_at=Notification.created_at - timedelta(days=31))
+        )
+    await notify_driver(driver, "Recent")
+
+    async with begin_privileged_transaction() as session:
+        await delete_expired_notifications(session)
+
+    assert await list_titles(client, driver) == ["Recent"]
