@@ -8,7 +8,12 @@ import { useSettings } from './profile.service';
 import { useIsOnline } from './sync.service';
 import { useAccount } from '../context/AccountContext';
 import { getThreadKey, getThreadRole } from '../domain/chat';
-import { catchUpThread, fetchMessagePage, getThreadStateKey, loadThread } from '../sync/chatHistory';
+import {
+  catchUpThread,
+  fetchMessagePage,
+  getThreadStateKey,
+  loadThread,
+} from '../sync/chatHistory';
 import { reportDelivery, reportRead } from '../sync/chatReceipts';
 import { getSocket } from '../sync/chatSocket';
 import { discardUpload } from '../sync/outboxReview';

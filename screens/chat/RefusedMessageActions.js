@@ -8,7 +8,9 @@ import { useRetryUpload, useUploads } from '../../services/uploads.service';
 /** Says why the server refused a message or its photo, and lets the sender retry or delete it. */
 export function RefusedMessageActions({ message }) {
   const { confirm, showError } = useFeedback();
-  const upload = useUploads().data?.refused.find(({ record_id }) => [message.id, message.photo_id].includes(record_id));
+  const upload = useUploads().data?.refused.find(({ record_id }) =>
+    [message.id, message.photo_id].includes(record_id),
+  );
   const retryUpload = useRetryUpload();
   const discardMessage = useDiscardMessage();
   if (!upload) return null;
