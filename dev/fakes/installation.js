@@ -1,1 +1,3 @@
-export {};
+export const INSTALLATION_ID = 'browser-preview';
+
+export const getId = async () => INSTALLATION_ID;

@@ -11,6 +11,7 @@ from dutyline.accounts.sessions import revoke_user_sessions
 from dutyline.depots.models import Depot, DepotRemoval
 from dutyline.errors import ApiError
 from dutyline.records.locking import lock_sync_counters
+from dutyline.swaps.closing import close_user_offers
 
 
 async def require_depot(session: AsyncSession, depot_id: UUID) -> None:
@@ -23,7 +24,7 @@ async def move_user(session: AsyncSession, user_id: UUID, depot_id: UUID | None)
     user = await session.get_one(User, user_id)
     if user.depot_id == depot_id:
         return user
-    await lock_sync_counters(session, [user_id])
+    await close_user_offers(session, user_id)
     was_admin = user.role == "admin"
     user.depot_id = depot_id
     await session.flush()
