@@ -6,6 +6,7 @@ const PACKAGES_TO_TRANSFORM = [
   '@react-navigation',
   'standard-navigation',
   'uuid',
+  'node-ical',
 ];
 
 const createProject = (platform) => ({
