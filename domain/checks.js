@@ -21,6 +21,13 @@ export const FAULT_STATUS_LABELS = {
   resolved: 'Resolved',
 };
 
+export const LOCATION_FAILURE_LABELS = {
+  denied: 'Location wasn’t allowed',
+  disabled: 'Location was switched off',
+  timeout: 'The phone couldn’t find its location in time',
+  unavailable: 'The phone couldn’t find its location',
+};
+
 export const MAX_BUS_NUMBER_LENGTH = 12;
 export const MAX_NOTE_LENGTH = 1000;
 
@@ -53,17 +60,18 @@ export const checkFormSchema = yup.object({
   }),
 });
 
-const SAME_TRIP_MILLISECONDS = 16 * 60 * 60_000;
+const HOUR_MS = 60 * 60_000;
+const MAX_TRIP_MS = 16 * HOUR_MS;
+const MAX_RESULT_AGE_MS = 4 * HOUR_MS;
 
-/** Returns `lastCheck` if it is recent enough to be about the bus that is being driven, or null. */
-export const findCurrentCheck = (lastCheck, nowMilliseconds) =>
-  lastCheck?.kind === 'pre' &&
-  nowMilliseconds - Date.parse(lastCheck.created_at) < SAME_TRIP_MILLISECONDS
+/** Returns `lastCheck` if it is a pre-trip check whose trip may still be going, or null. */
+export const findOpenPreTripCheck = (lastCheck, nowMs) =>
+  lastCheck?.kind === 'pre' && nowMs - Date.parse(lastCheck.created_at) < MAX_TRIP_MS
     ? lastCheck
     : null;
 
 /** `preTripCheck` is the check that a post-trip check would follow, or null. No item is passed. */
-export function buildCheckForm({ kind, preTripCheck }) {
+export function buildCheckForm({ kind, preTripCheck, shiftKey }) {
   const initialKind = kind ?? (preTripCheck ? 'post' : 'pre');
   return {
     kind: initialKind,
@@ -71,7 +79,15 @@ export function buildCheckForm({ kind, preTripCheck }) {
     items: {},
     note: '',
     photos: [],
+    shiftKey,
   };
+}
+
+/** An old draft keeps what was typed and photographed, but the bus must be checked again. */
+export function restoreCheckDraft(draft, blankValues, nowMs) {
+  if (nowMs - Date.parse(draft.saved_at) < MAX_RESULT_AGE_MS) return draft.values;
+  const { bus_no, note, photos } = draft.values;
+  return { ...blankValues, bus_no, note, photos };
 }
 
 export const parseCheckForm = (values) => ({

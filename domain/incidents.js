@@ -60,9 +60,9 @@ export const createIncidentFormSchema = (now) =>
       ),
   });
 
-/** The time is left empty for a shift that has ended, so that the driver states it. */
-export function buildIncidentForm({ now, shift, busNumber = '' }) {
-  const isPastShift = Boolean(shift) && shift.sign_off < now;
+/** `shiftKey` is set if the driver chose `shift`. If that shift has ended, they state the time. */
+export function buildIncidentForm({ now, shift, shiftKey, busNumber = '' }) {
+  const isPastShift = Boolean(shiftKey && shift) && shift.sign_off < now;
   return {
     date: getDatePart(isPastShift ? shift.sign_on : now),
     time: isPastShift ? '' : formatTime(now),
@@ -71,6 +71,7 @@ export function buildIncidentForm({ now, shift, busNumber = '' }) {
     bus_no: busNumber,
     route: shift?.routes.length === 1 ? shift.routes[0] : '',
     photos: [],
+    shiftKey,
   };
 }
 
@@ -78,7 +79,8 @@ export function convertIncidentToForm(incident, photos, timeZone) {
   const wallClock = instantToWallClock(incident.occurred_at, timeZone);
   const { type, description, bus_no, route } = incident;
   const time = formatTime(wallClock);
-  return { date: getDatePart(wallClock), time, type, description, bus_no, route, photos };
+  const shiftKey = incident.shift_id ? { shiftId: incident.shift_id } : null;
+  return { date: getDatePart(wallClock), time, type, description, bus_no, route, photos, shiftKey };
 }
 
 export function parseIncidentForm(values, timeZone) {

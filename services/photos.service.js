@@ -48,6 +48,10 @@ export async function pickPhotos(account, { source, target, maxCount }) {
   return importPhotos(account, uris.slice(0, maxCount));
 }
 
+/** Resolves with the `target` whose camera or library was open when the app was destroyed. */
+export const loadPendingPickerTarget = async ({ store }) =>
+  (await store.getValue(PICKER_TARGET_KEY))?.target ?? null;
+
 /** Imports what the user picked for `target` if Android destroyed the app in the meantime. */
 export async function recoverPendingPhotos(account, target) {
   const request = await account.store.getValue(PICKER_TARGET_KEY);
