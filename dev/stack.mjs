@@ -51,7 +51,8 @@ export function startServerProcess(environment, name, args) {
 export async function startApi(environment, { host = '127.0.0.1', port, args = [] }) {
   const api = startServerProcess(environment, 'uvicorn', [
     ...['--factory', 'dutyline.main:create_app', '--host', host, '--port', String(port)],
-    ...['--log-level', 'warning', '--ws-per-message-deflate', 'false', ...args],
+    ...['--log-level', 'warning', '--ws-per-message-deflate', 'false'],
+    ...['--ws-max-size', '65536', ...args],
   ]);
   const url = `http://127.0.0.1:${port}`;
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;

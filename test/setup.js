@@ -1,6 +1,8 @@
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
+import { FakeWebSocket } from './FakeWebSocket';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
@@ -8,6 +10,8 @@ jest.mock(
 );
 // The real icon loads its font and then updates outside `act`.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+beforeEach(FakeWebSocket.install);
 
 configure({ asyncUtilTimeout: 15_000 });
 notifyManager.setNotifyFunction((notify) => {

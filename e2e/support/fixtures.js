@@ -31,6 +31,8 @@ export const test = base.extend({
     await provide(async ({ user, now, ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
+      // Chromium treats a page that a route fulfils as public, and would deny it the loopback API.
+      await context.grantPermissions(['local-network-access']);
       await context.addInitScript((url) => (globalThis.DUTYLINE_API_URL = url), services.apiUrl);
       // Fulfilled from disk, so that the app can be relaunched while offline.
       await context.route(`${services.webUrl}/**`, (route) => {

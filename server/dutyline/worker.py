@@ -14,6 +14,7 @@ from dutyline.jobs.service import (
     run_job,
     run_periodic_task,
 )
+from dutyline.notifications import tasks as notification_tasks
 from dutyline.photos import tasks as photo_tasks
 from dutyline.rosters import tasks as roster_tasks
 from dutyline.swaps import tasks as swap_tasks
@@ -22,6 +23,7 @@ JOB_TYPES = [*account_tasks.JOB_TYPES, *roster_tasks.JOB_TYPES, *swap_tasks.JOB_
 PERIODIC_TASKS = [
     PeriodicTask("requeue_stale_jobs", requeue_stale_jobs, timedelta(seconds=5)),
     *account_tasks.PERIODIC_TASKS,
+    *notification_tasks.PERIODIC_TASKS,
     *photo_tasks.PERIODIC_TASKS,
     *roster_tasks.PERIODIC_TASKS,
     *swap_tasks.PERIODIC_TASKS,
