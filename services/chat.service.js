@@ -3,17 +3,18 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { useLocalMutation, useLocalQuery } from './localQuery';
 import { useServerPages } from './pagedQuery';
-import { deletePhotoFiles, queuePhotos } from './photos.service';
+import { deletePhotoFiles } from './photos.service';
 import { useSettings } from './profile.service';
 import { useIsOnline } from './sync.service';
 import { useAccount } from '../context/AccountContext';
-import { getThreadKey, getThreadRole } from '../domain/chat';
+import { getThreadRole } from '../domain/chat';
 import {
   catchUpThread,
   fetchMessagePage,
   getThreadStateKey,
   loadThread,
 } from '../sync/chatHistory';
+import { queueMessage } from '../sync/chatOutbox';
 import { reportDelivery, reportRead } from '../sync/chatReceipts';
 import { getSocket } from '../sync/chatSocket';
 import { discardUpload } from '../sync/outboxReview';
@@ -23,8 +24,6 @@ const PAGE_SIZE = 50;
 export const INBOX_PATH = '/chat/threads';
 export const UNREAD_PATH = '/chat/unread';
 export const HISTORY_KEY = 'chatHistory';
-
-export const getDraftKey = (address) => `chat_draft/${getThreadKey(address)}`;
 
 function useSocketStatus() {
   const { status } = getSocket(useAccount());
@@ -88,27 +87,6 @@ export function useReadReceipts(address, { thread, messages } = {}, isVisible) {
   useEffect(() => {
     if (isVisible && isUnread) Promise.allSettled([reportRead(account, address, sequence)]);
   }, [account, address, isUnread, isVisible, sequence, socketStatus]);
-}
-
-/** Queues a message with its photo and clears the thread's draft, in `writer`'s transaction. */
-export async function queueMessage(writer, { address, body, photo }, { userId }) {
-  const [lastMessage] = await writer.list('message', {
-    parentIds: [getThreadKey(address)],
-    isDescending: true,
-    limit: 1,
-  });
-  if (photo) await queuePhotos(writer, [photo]);
-  await writer.create('message', {
-    depot_id: address.depot_id,
-    thread_driver_id: address.driver_id,
-    sender_id: userId,
-    sender_role: getThreadRole(address, userId),
-    body: body.trim(),
-    photo_id: photo?.id ?? null,
-    sent_at: new Date().toISOString(),
-    queue_index: (lastMessage?.queue_index ?? 0) + 1,
-  });
-  await writer.setValue(getDraftKey(address), null);
 }
 
 export const useSendMessage = () => useLocalMutation(queueMessage);

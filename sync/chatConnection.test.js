@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { startChatConnection } from './chatConnection';
 import { catchUpThread, loadThread } from './chatHistory';
 import { reportRead } from './chatReceipts';
-import { queueMessage } from '../services/chat.service';
+import { queueMessage } from './chatOutbox';
 import { FakeWebSocket } from '../test/FakeWebSocket';
 import { createTestAccount } from '../test/account';
 import { OWN_ADDRESS, buildMessage, buildMessages, buildThread, mockHistory } from '../test/chat';

@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ChatScreen } from './ChatScreen';
-import { getDraftKey } from '../../services/chat.service';
+import { getDraftKey } from '../../sync/chatOutbox';
 import { catchUpThread } from '../../sync/chatHistory';
 import { getSocket } from '../../sync/chatSocket';
 import { FakeWebSocket } from '../../test/FakeWebSocket';
