@@ -1,9 +1,12 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+import { useIsLocked } from '../../context/LockContext';
+
 const subscribeToFocus = (listener) => focusManager.subscribe(listener);
 
 /** Returns whether the user can see the current screen. */
 export function useIsAppVisible() {
-  return useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+  const isInForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+  return !useIsLocked() && isInForeground;
 }
