@@ -43,13 +43,13 @@ export function App({ device, apiUrl }) {
                 <AuthGate>
                   <AccountProvider>
                     <PinLock>
-                      <RestoreGate>
-                        <FeedbackProvider>
+                      <FeedbackProvider>
+                        <RestoreGate>
                           <ProfileGate>
                             <MainNavigator />
                           </ProfileGate>
-                        </FeedbackProvider>
-                      </RestoreGate>
+                        </RestoreGate>
+                      </FeedbackProvider>
                     </PinLock>
                   </AccountProvider>
                 </AuthGate>

@@ -16,6 +16,8 @@ export const buildServerEnvironment = ({
   smtpPort,
 }) => ({
   ...process.env,
+  // Celery warns at length when it runs as root, as it does in CI.
+  PYTHONWARNINGS: "ignore:You're running the worker",
   ENVIRONMENT: 'development',
   // Too repetitive for the server to accept outside development.
   SECRET_KEY: 'dev-'.repeat(12),

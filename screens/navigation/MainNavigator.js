@@ -10,6 +10,7 @@ import { useHolidayRefresh } from '../../services/holidays.service';
 import { useSettings } from '../../services/profile.service';
 import { useSwapShiftUpload } from '../../services/swaps.service';
 import { colors, navigationTheme } from '../../styles/theme';
+import { InterruptedFormOpener } from '../log/InterruptedFormOpener';
 import { NotificationListener } from '../notifications/NotificationListener';
 import { ReminderScheduler } from '../notifications/ReminderScheduler';
 
@@ -24,6 +25,7 @@ function HomeDrawer() {
     <>
       <NotificationListener />
       <ReminderScheduler />
+      <InterruptedFormOpener />
       <Drawer.Navigator
         drawerContent={(props) => <DrawerMenu {...props} />}
         screenOptions={{

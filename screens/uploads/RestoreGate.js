@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
-import { getErrorMessage } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
@@ -10,6 +9,7 @@ import { useAccount } from '../../context/AccountContext';
 import { formatCount } from '../../domain/format';
 import { useSettingsQuery } from '../../services/profile.service';
 import { useIsRestored, useSyncStatus } from '../../services/sync.service';
+import { useSignOut } from '../auth/useSignOut';
 
 /** Renders `children` once this phone holds the user's history and their settings are loaded. */
 export function RestoreGate({ children }) {
@@ -26,6 +26,7 @@ function SettingsGate({ children }) {
 
 function RestoreScreen() {
   const { sync } = useAccount();
+  const signOut = useSignOut();
   const { error, isSyncing, progress } = useSyncStatus();
   if (error) {
     return (
@@ -33,9 +34,12 @@ function RestoreScreen() {
         <EmptyState
           icon="cloud-offline-outline"
           title="Your records aren’t all here yet"
-          message={`${getErrorMessage(error)}. Nothing is lost: the download carries on from where it stopped.`}
+          message={
+            'Dutyline couldn’t finish downloading them. Check your signal: it carries on from where it stopped.'
+          }
         >
           <Button label="Try again" isLoading={isSyncing} onPress={sync.synchronize} />
+          <Button variant="text" label="Sign out" onPress={signOut} />
         </EmptyState>
       </Screen>
     );
