@@ -1,4 +1,5 @@
 // Words a swap's status and history for its viewer, and lists what the viewer can do next.
+import { getDatePart } from './calendar';
 import { formatDate, formatShiftTimes } from './format';
 
 /** @typedef {import('../api/schema').components['schemas']['SwapResponse']} Swap */
@@ -18,8 +19,9 @@ export const SWAP_STATUS_LABELS = {
 /** @param {Swap} swap */
 export const isSwapUndecided = (swap) => ['open', 'proposed', 'pending'].includes(swap.status);
 
-/** `Thu 28 Jan · 07:00 – 15:10` */
-export const formatSwapShift = (shift) => `${formatDate(shift.date)} · ${formatShiftTimes(shift)}`;
+/** `Thu 28 Jan · 07:00 – 15:10`, dated by sign-on, which can be the morning after the roster day. */
+export const formatSwapShift = (shift) =>
+  `${formatDate(getDatePart(shift.sign_on))} · ${formatShiftTimes(shift)}`;
 
 /** Names the driver in `role`, `offerer` or `taker`. Only an admin has their full name. */
 export const getDriverName = (swap, role) =>

@@ -33,9 +33,11 @@ export async function uploadShiftsAround(account, dates) {
       ['shift', 'leave_entry'].map((type) => account.store.list(type, getUploadRange(date))),
     ),
   );
-  if (recordLists.flat().some((record) => record.sync !== 'uploaded')) {
-    throw syncError ?? new UserError('A shift near this one hasn’t uploaded. Check Uploads first.');
-  }
+  const queuedRecords = recordLists.flat().filter((record) => record.sync !== 'uploaded');
+  if (queuedRecords.length === 0) return;
+  const isRefused = queuedRecords.some((record) => record.sync === 'needs_attention');
+  if (syncError && !isRefused) throw syncError;
+  throw new UserError('A shift near this one hasn’t uploaded. Check Uploads first.');
 }
 
 async function loadSwapAssessment(account, shift, givenShiftId) {

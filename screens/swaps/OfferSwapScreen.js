@@ -1,11 +1,12 @@
-import { ShiftCard } from './ShiftCard';
+import { SwapShiftCard } from './SwapShiftCard';
 import { ShiftSwapSection } from './ShiftSwapSection';
-import { IconLine, SwapNotices } from './SwapParts';
+import { SwapNotices } from './SwapParts';
 import { getErrorMessage } from '../../api/errors';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -53,7 +54,7 @@ export function OfferSwapScreen({ navigation, route }) {
           isSwappable ? (
             <>
               <SwapNotices />
-              <ShiftCard shift={entry.shift} pay={entry.pay} />
+              <SwapShiftCard shift={entry.shift} pay={entry.pay} />
               {isInSwap ? <ShiftSwapSection shift={entry.shift} /> : <OfferTerms />}
             </>
           ) : (
@@ -71,22 +72,27 @@ export function OfferSwapScreen({ navigation, route }) {
 
 function OfferTerms() {
   return (
-    <Section title="What happens next">
-      <Card>
-        <IconLine icon="people-outline">
-          Drivers at your depot see the times, breaks and routes, with your first name and initial.
-          They never see your pay.
-        </IconLine>
-        <IconLine icon="swap-horizontal">
-          One of them takes it, or proposes a trade for you to agree to.
-        </IconLine>
-        <IconLine icon="shield-checkmark-outline">
-          It stays your shift until the depot admin approves.
-        </IconLine>
-        <IconLine icon="time-outline">
-          The offer ends at sign-on, or if you change the shift.
-        </IconLine>
-      </Card>
+    <Section
+      title="What happens next"
+      footnote="The offer ends at sign-on, or if you change the shift."
+    >
+      <ListCard>
+        <ListRow
+          icon="people-outline"
+          title="Your depot sees the offer"
+          subtitle="The times, breaks and routes, with your first name and initial. Never your pay."
+        />
+        <ListRow
+          icon="swap-horizontal"
+          title="A driver takes it"
+          subtitle="Or they propose a trade, which you can agree to or refuse."
+        />
+        <ListRow
+          icon="shield-checkmark-outline"
+          title="The depot admin approves"
+          subtitle="It’s your shift until then."
+        />
+      </ListCard>
     </Section>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ShiftCard } from './ShiftCard';
+import { SwapShiftCard } from './SwapShiftCard';
 import { FitLine, SwapNotices } from './SwapParts';
 import { SwapQueryState } from './SwapQueryState';
 import { TradeSheet } from './TradeSheet';
@@ -45,9 +45,9 @@ function TradeChoices({ swap, onProposed }) {
           <>
             <SwapNotices />
             <Section title="You would work">
-              <ShiftCard shift={swap.shift} pay={pay}>
+              <SwapShiftCard shift={swap.shift} pay={pay}>
                 <FitLine fit={fit} />
-              </ShiftCard>
+              </SwapShiftCard>
             </Section>
             <Section title={`${swap.offerer_display_name} would work`}>
               <AppText color="secondary">

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { OfferButtons } from './OfferButtons';
 import { SwapActionButtons } from './SwapActionButtons';
-import { FitLine, IconLine, ShiftHeading, SwapStatusChip } from './SwapParts';
+import { FitLine, ShiftHeading, SwapStatusChip } from './SwapParts';
+import { IconText } from '../roster/IconText';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -29,7 +30,7 @@ function SwapSummary({ swap, pay, children }) {
         {routes.length > 0 && ` · ${formatRoutes(routes)}`}
       </AppText>
       {swap.return_shift && (
-        <IconLine icon="swap-horizontal">In return: {formatSwapShift(swap.return_shift)}</IconLine>
+        <IconText icon="swap-horizontal">In return: {formatSwapShift(swap.return_shift)}</IconText>
       )}
       {children}
     </Touchable>

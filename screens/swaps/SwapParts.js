@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { Icon } from '../../components/Icon';
 import { NoAdminBanner } from '../../components/NoAdminBanner';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Row } from '../../components/Stack';
 import { formatMoney } from '../../domain/format';
 import { SWAP_STATUS_LABELS, formatSwapShift } from '../../domain/swapStatus';
+import { IconText } from '../roster/IconText';
 
 const FIT_STYLES = {
   fits: { icon: 'checkmark-circle', color: 'success' },
@@ -44,19 +44,8 @@ export function ShiftHeading({ shift, pay }) {
   );
 }
 
-export function IconLine({ icon, color = 'secondary', children }) {
-  return (
-    <Row>
-      <Icon name={icon} size={18} color={color} />
-      <AppText variant="secondary" color={color}>
-        {children}
-      </AppText>
-    </Row>
-  );
-}
-
 export function FitLine({ fit }) {
-  return <IconLine {...FIT_STYLES[fit.kind]}>{fit.message}</IconLine>;
+  return <IconText {...FIT_STYLES[fit.kind]}>{fit.message}</IconText>;
 }
 
 /** Shares the width of a wrapping `Row` with one other button. */

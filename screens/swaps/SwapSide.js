@@ -1,4 +1,4 @@
-import { ShiftCard } from './ShiftCard';
+import { SwapShiftCard } from './SwapShiftCard';
 import { FitLine } from './SwapParts';
 import { Section } from '../../components/Section';
 import { getDriverName, isSwapUndecided } from '../../domain/swapStatus';
@@ -15,9 +15,9 @@ export function SwapSide({ swap, role }) {
   const fit = isRelevantToViewer && !isViewerGiving && isSwapUndecided(swap) && assessment?.fit;
   return (
     <Section title={isViewerGiving ? 'Your shift' : `${getDriverName(swap, role)}’s shift`}>
-      <ShiftCard shift={shift} pay={pay}>
+      <SwapShiftCard shift={shift} pay={pay}>
         {fit && <FitLine fit={fit} />}
-      </ShiftCard>
+      </SwapShiftCard>
       {fit?.kind === 'rest' && (
         <RestWarnings shift={toProposedShift(shift)} ignoredShiftId={swap.given_shift_id} />
       )}

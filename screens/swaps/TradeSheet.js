@@ -1,4 +1,4 @@
-import { ShiftCard } from './ShiftCard';
+import { SwapShiftCard } from './SwapShiftCard';
 import { getErrorMessage } from '../../api/errors';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -22,10 +22,10 @@ export function TradeSheet({ swap, offeredPay, returnEntry, onProposed, onClose 
   return (
     <Sheet title="Propose this trade?" onClose={onClose}>
       <Section title="You get">
-        <ShiftCard shift={swap.shift} pay={offeredPay} />
+        <SwapShiftCard shift={swap.shift} pay={offeredPay} />
       </Section>
       <Section title="You give">
-        <ShiftCard shift={returnShift} pay={returnPay} />
+        <SwapShiftCard shift={returnShift} pay={returnPay} />
       </Section>
       <RestWarnings shift={toProposedShift(swap.shift)} ignoredShiftId={returnShift.id} />
       <AppText color="secondary">

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { IconLine, ShiftHeading } from './SwapParts';
+import { ShiftHeading } from './SwapParts';
+import { IconText } from '../roster/IconText';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -46,7 +47,7 @@ export function UpcomingShiftList({ header, lastDate = '', shiftIds = [], disabl
         {shift.routes.length > 0 && (
           <AppText variant="secondary">{formatRoutes(shift.routes)}</AppText>
         )}
-        {isInSwap && <IconLine icon="swap-horizontal">Already in a swap</IconLine>}
+        {isInSwap && <IconText icon="swap-horizontal">Already in a swap</IconText>}
       </Card>
     );
   }

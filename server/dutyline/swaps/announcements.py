@@ -29,7 +29,7 @@ class Notice:
 def format_shift(shift_details: dict[str, Any] | None) -> str:
     """Return text like `Thu 28 Jan 07:00–15:10`."""
     shift = SwapShift.model_validate(shift_details)
-    day = f"{shift.date:%a} {shift.date.day} {shift.date:%b}"
+    day = f"{shift.sign_on:%a} {shift.sign_on.day} {shift.sign_on:%b}"
     return f"{day} {shift.sign_on:%H:%M}–{shift.sign_off:%H:%M}"
 
 

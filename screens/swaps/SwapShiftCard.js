@@ -1,4 +1,5 @@
-import { IconLine, ShiftHeading } from './SwapParts';
+import { ShiftHeading } from './SwapParts';
+import { IconText } from '../roster/IconText';
 import { Card } from '../../components/Card';
 import { formatInterval, formatRoutes } from '../../domain/format';
 
@@ -10,17 +11,17 @@ const describeBreak = (item) =>
   ].join(', ');
 
 /** Shows the fields of a shift that a swap shares with the depot. */
-export function ShiftCard({ shift, pay, children }) {
+export function SwapShiftCard({ shift, pay, children }) {
   return (
     <Card>
       <ShiftHeading shift={shift} pay={pay} />
       {shift.routes.length > 0 && (
-        <IconLine icon="bus-outline">{formatRoutes(shift.routes)}</IconLine>
+        <IconText icon="bus-outline">{formatRoutes(shift.routes)}</IconText>
       )}
       {shift.breaks.map((item) => (
-        <IconLine key={item.start} icon="cafe-outline">
+        <IconText key={item.start} icon="cafe-outline">
           {describeBreak(item)}
-        </IconLine>
+        </IconText>
       ))}
       {children}
     </Card>
