@@ -1,5 +1,5 @@
-import { expect } from './fixtures';
 import { getVisibleText, openTab, pressButton } from './actions';
+import { expect } from './fixtures';
 import { addDays, getDatePart, getWeekRange } from '../../domain/calendar';
 import { instantToWallClock } from '../../domain/timeZone';
 

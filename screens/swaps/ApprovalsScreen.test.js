@@ -31,7 +31,9 @@ function renderApprovals({ refusal, ...options } = {}) {
   });
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 it('names both drivers in full', async () => {
   await renderApprovals();

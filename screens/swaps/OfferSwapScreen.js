@@ -1,6 +1,6 @@
-import { SwapShiftCard } from './SwapShiftCard';
 import { ShiftSwapSection } from './ShiftSwapSection';
 import { SwapNotices } from './SwapParts';
+import { SwapShiftCard } from './SwapShiftCard';
 import { getErrorMessage } from '../../api/errors';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { SwapShiftCard } from './SwapShiftCard';
 import { FitLine, SwapNotices } from './SwapParts';
 import { SwapQueryState } from './SwapQueryState';
+import { SwapShiftCard } from './SwapShiftCard';
 import { TradeSheet } from './TradeSheet';
 import { UpcomingShiftList } from './UpcomingShiftList';
 import { AppText } from '../../components/AppText';

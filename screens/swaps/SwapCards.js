@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { OfferButtons } from './OfferButtons';
 import { SwapActionButtons } from './SwapActionButtons';
 import { FitLine, ShiftHeading, SwapStatusChip } from './SwapParts';
-import { IconText } from '../roster/IconText';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -14,6 +13,7 @@ import { formatRoutes } from '../../domain/format';
 import { describeSwapParties, formatSwapShift } from '../../domain/swapStatus';
 import { useSwapAssessment } from '../../services/swapShifts.service';
 import { TOUCH_TARGET, spacing } from '../../styles/theme';
+import { IconText } from '../roster/IconText';
 
 /** The part of a card that opens the swap. `children` follow its description. */
 function SwapSummary({ swap, pay, children }) {

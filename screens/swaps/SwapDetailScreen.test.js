@@ -44,7 +44,9 @@ function renderSwap(swap, { nextStatus, summary, ...options } = {}) {
   });
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 it('shows the history in the driver’s time zone', async () => {
   await renderSwap(buildPendingSwap({ viewer_role: 'taker' }));

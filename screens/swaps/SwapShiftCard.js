@@ -1,7 +1,7 @@
 import { ShiftHeading } from './SwapParts';
-import { IconText } from '../roster/IconText';
 import { Card } from '../../components/Card';
 import { formatInterval, formatRoutes } from '../../domain/format';
+import { IconText } from '../roster/IconText';
 
 const describeBreak = (item) =>
   [

@@ -1,5 +1,5 @@
-import { SwapShiftCard } from './SwapShiftCard';
 import { FitLine } from './SwapParts';
+import { SwapShiftCard } from './SwapShiftCard';
 import { Section } from '../../components/Section';
 import { getDriverName, isSwapUndecided } from '../../domain/swapStatus';
 import { toProposedShift, useSwapAssessment } from '../../services/swapShifts.service';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ShiftHeading } from './SwapParts';
-import { IconText } from '../roster/IconText';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -14,6 +13,7 @@ import { listUpcomingEntries } from '../../domain/swapFit';
 import { useNow } from '../../hooks/useNow';
 import { useSchedule } from '../../services/schedule.service';
 import { useSwapSummary } from '../../services/swaps.service';
+import { IconText } from '../roster/IconText';
 
 const UPCOMING_DAY_COUNT = 8 * 7;
 
