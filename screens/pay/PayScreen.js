@@ -84,6 +84,12 @@ export function PayScreen({ navigation }) {
           onPress={() => navigation.navigate('Rates')}
         />
         <ListRow
+          icon="star-outline"
+          title="Public holidays"
+          value={rateTable.holiday_state}
+          onPress={() => navigation.navigate('Holidays')}
+        />
+        <ListRow
           icon="repeat-outline"
           title="Pay cycle"
           value={PAY_CYCLE_LABELS[preferences.pay_period_days]}

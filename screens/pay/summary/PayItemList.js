@@ -4,15 +4,13 @@ import { TotalRow } from './TotalRow';
 import { ListCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { formatDate, formatDuration, formatMoney, formatShiftTimes } from '../../../domain/format';
-import { LEAVE_KIND_LABELS } from '../../../domain/leave';
+import { describeLeave } from '../../../domain/leave';
 
 export const getPayItemRoute = ({ shift, date }) =>
   shift ? ['ShiftDetail', { shiftId: shift.id, date }] : ['LeaveForm', { date }];
 
 function describeItem(item, minutesField) {
-  const name = item.shift
-    ? formatShiftTimes(item.shift)
-    : `${LEAVE_KIND_LABELS[item.leave.kind]} leave`;
+  const name = item.shift ? formatShiftTimes(item.shift) : describeLeave(item.leave);
   return item[minutesField] ? `${name} · ${formatDuration(item[minutesField])}` : name;
 }
 

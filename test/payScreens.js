@@ -1,0 +1,26 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { renderScreen } from './renderScreen';
+import { fakes } from '../dev/fakes';
+import { PAY_ROUTES } from '../screens/pay/routes';
+
+/** Renders one of the pay screens, able to open the others, on Wednesday 13 January 2027. */
+export const renderPayRoute = (name, options) =>
+  renderScreen(PAY_ROUTES[name], {
+    now: '2027-01-13T12:00:00+11:00',
+    routes: PAY_ROUTES,
+    ...options,
+  });
+
+export const pressButton = async (name) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+export const fillField = async (label, text) => {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+};
+
+export async function pickDate(label, date) {
+  await pressButton(new RegExp(`^${label},`));
+  await act(async () => screen.UNSAFE_getByType(fakes.DatePicker).props.onPick(date));
+}
