@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from './interactions';
 import { renderScreen } from './renderScreen';
 import { fakes } from '../dev/fakes';
 import { PAY_ROUTES } from '../screens/pay/routes';
@@ -11,14 +12,6 @@ export const renderPayRoute = (name, options) =>
     routes: PAY_ROUTES,
     ...options,
   });
-
-export const pressButton = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
-export const fillField = async (label, text) => {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-};
 
 export async function pickDate(label, date) {
   await pressButton(new RegExp(`^${label},`));

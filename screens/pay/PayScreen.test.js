@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { PayScreen } from './PayScreen';
 import { updatePreferences } from '../../services/profile.service';
 import { buildManualShift, buildPattern } from '../../test/builders';
+import { pressButton, pressRole } from '../../test/interactions';
 import {
   buildAllowance,
   buildLeaveEntry,
@@ -35,8 +36,6 @@ const renderPay = ({ records, ...options } = {}) =>
     routes: { ShiftDetail: null, PayslipCheck: null, RateForm: null },
     ...options,
   });
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 it('shows the parts of the gross estimate while offline', async () => {
   await renderPay({ isOnline: false });
@@ -122,7 +121,7 @@ it('totals a fortnightly pay period', async () => {
       account.store.write((writer) => updatePreferences(writer, cycle, account)),
   });
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'Pay period' }));
+  await pressRole('tab', 'Pay period');
 
   expect(await screen.findByLabelText(/^Gross estimate: \$885\.00/)).toBeOnTheScreen();
   expect(screen.getByText('5 – 18 Jan')).toBeOnTheScreen();

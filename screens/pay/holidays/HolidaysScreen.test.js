@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pickDate, pressButton, renderPayRoute } from '../../../test/payScreens';
+import { fillField, pressButton } from '../../../test/interactions';
+import { pickDate, renderPayRoute } from '../../../test/payScreens';
 
 const REMOVE_LABEL = 'Remove Australia Day, Tue 26 Jan';
 

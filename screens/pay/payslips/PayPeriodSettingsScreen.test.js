@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pickDate, pressButton, renderPayRoute } from '../../../test/payScreens';
+import { pressButton, pressRole, waitForClose } from '../../../test/interactions';
+import { pickDate, renderPayRoute } from '../../../test/payScreens';
 
 async function chooseFortnightsFrom(date) {
-  fireEvent.press(await screen.findByRole('radio', { name: 'Fortnightly' }));
+  await pressRole('radio', 'Fortnightly');
   await pickDate('First day of a pay period', date);
 }
 
@@ -21,7 +22,7 @@ it('saves the cycle while offline', async () => {
 
   await pressButton('Save pay period');
 
-  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Home'));
+  await waitForClose(navigation);
   expect(await store.list('preferences')).toMatchObject([
     { pay_period_days: 14, pay_period_start: '2026-11-25' },
   ]);

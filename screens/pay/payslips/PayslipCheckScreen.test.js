@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildManualShift } from '../../../test/builders';
+import { fillField, pressButton } from '../../../test/interactions';
 import { buildOvertimeEntry, buildPayslip } from '../../../test/payBuilders';
-import { fillField, pressButton, renderPayRoute } from '../../../test/payScreens';
+import { renderPayRoute } from '../../../test/payScreens';
 
 const WEEK = { from: '2027-01-04', to: '2027-01-10' };
 const shift = buildManualShift('2027-01-05', '08:00-16:00');

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildRateTable } from '../../../test/builders';
-import { fillField, pickDate, pressButton, renderPayRoute } from '../../../test/payScreens';
+import { fillField, pressButton, pressRole } from '../../../test/interactions';
+import { pickDate, renderPayRoute } from '../../../test/payScreens';
 
 const WITH_RISE = {
   records: {
@@ -66,7 +67,7 @@ it('sets a first meal allowance for past shifts too', async () => {
 it('shows the casual rates once the employment type is casual', async () => {
   await renderPayRoute('RateForm');
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Casual' }));
+  await pressRole('radio', 'Casual');
 
   expect(await screen.findByLabelText('Casual weekday')).toHaveDisplayValue('1.3');
   expect(screen.queryByLabelText('Saturday morning')).toBeNull();
