@@ -3,17 +3,19 @@
 import re
 
 from dutyline.rosters.parser.codes import parse_day_code
-from dutyline.rosters.parser.dates import parse_day_name
+from dutyline.rosters.parser.dates import find_weekdays, parse_day_name
 from dutyline.rosters.parser.lines import Phrase, TextLine
 from dutyline.rosters.parser.roles import Column
 from dutyline.rosters.parser.times import TIME_RANGE_PATTERN
 
 MIN_PROSE_WORD_COUNT = 3
 MIN_NOTE_WORD_COUNT = 6
+MAX_HEADING_WORD_COUNT = 5
 
 FURNITURE_PATTERN = re.compile(
     r"\b(?:(?:sub)?totals?|average|printed|generated|issued|effective|version|page\s\d+|notes?:"
-    r"|legend|key:|continued|weekly\shours|hours\sfor)(?!\w)",
+    r"|legend|key:|continued|weekly\shours|hours\sfor)(?!\w)"
+    r"|://|^\d+/\d+/\d+,\s\d+:\d\d",
     re.IGNORECASE,
 )
 HEADING_PATTERN = re.compile(r"\b(?:rotation|rota|roster|duties|shifts)\b", re.IGNORECASE)
@@ -21,7 +23,19 @@ LINE_HEADING_PATTERN = re.compile(
     r"(?:roster\s)?(?:line|week)\s?(?:no\.?|number|#)?:?\s?([a-z]{0,2}\d{1,4}[a-z]?|[a-z])\b",
     re.IGNORECASE,
 )
+DIVIDER_PATTERN = re.compile(r"[-=_+*]{3}[-=_+*\s]*")
 PROSE_WORD = re.compile(r"\b[A-Za-z]{2,}\b")
+
+
+def is_table_heading(text: str) -> bool:
+    is_named = (
+        HEADING_PATTERN.search(text) or LINE_HEADING_PATTERN.match(text) or find_weekdays(text)
+    )
+    return (
+        bool(is_named)
+        and len(text.split()) <= MAX_HEADING_WORD_COUNT
+        and not FURNITURE_PATTERN.search(text)
+    )
 
 
 def is_prose(phrase: Phrase, columns: list[Column], min_word_count: int) -> bool:
@@ -34,7 +48,7 @@ def is_prose(phrase: Phrase, columns: list[Column], min_word_count: int) -> bool
 
 def is_caption(line: TextLine, columns: list[Column]) -> bool:
     first, *others = line.phrases
-    if is_prose(first, columns, MIN_PROSE_WORD_COUNT):
+    if DIVIDER_PATTERN.fullmatch(line.text) or is_prose(first, columns, MIN_PROSE_WORD_COUNT):
         return True
     if len(others) == 1 and is_prose(others[0], columns, MIN_NOTE_WORD_COUNT):
         return True

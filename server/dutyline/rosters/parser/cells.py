@@ -26,6 +26,20 @@ class Cell(NamedTuple):
 EMPTY_CELL = Cell()
 
 
+def apply_value_label(columns: list[Column], words_by_column: list[list[Word]]) -> None:
+    """Repeat a line's "On", "Off" or "Duty" before each of the numbers that it describes."""
+    label_words: list[Word] = []
+    for column, words in zip(columns, words_by_column, strict=True):
+        if column.role is Role.VALUE_LABEL:
+            label_words = words
+        elif label_words and column.role is Role.SHIFT and any(map(has_digit, words)):
+            words[:0] = label_words
+
+
+def has_digit(word: Word) -> bool:
+    return any(map(str.isdigit, word.text))
+
+
 def split_line(line: TextLine, columns: list[Column], boundaries: list[float]) -> BodyLine:
     words_by_column: list[list[Word]] = [[] for _ in columns]
     for phrase in line.phrases:
@@ -36,6 +50,7 @@ def split_line(line: TextLine, columns: list[Column], boundaries: list[float]) -
                 words_by_column[bisect_left(boundaries, word.center_x)].append(word)
         else:
             words_by_column[bisect_left(boundaries, phrase.center_x)] += phrase.words
+    apply_value_label(columns, words_by_column)
     return BodyLine(line, words_by_column)
 
 

@@ -1,4 +1,4 @@
-"""The codes that rosters print in place of a shift."""
+"""The codes and labels that rosters print in their cells."""
 
 import re
 
@@ -18,6 +18,7 @@ CODE_PATTERNS = {
 CODE_PATTERN = re.compile(
     "|".join(f"(?P<{code}>{source})" for code, source in CODE_PATTERNS.items())
 )
+ROUTE_LABEL = re.compile(r"\b(?:routes?|rtes?|rts?|svc)(?![a-z])[.:]*", re.IGNORECASE)
 PUNCTUATION = re.compile(r"[\s./()*:-]")
 PLACEHOLDER = re.compile(r"[\s.:/*_•·-]*|n/?a|nil|none", re.IGNORECASE)
 # Text that makes the values beside it uncertain.

@@ -1,13 +1,14 @@
 """Finds the x positions that separate a table's columns, with or without rules."""
 
 from bisect import bisect_left, bisect_right
+from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
 from math import inf
 
-from dutyline.rosters.parser.geometry import Rule, merge_intervals
+from dutyline.rosters.parser.geometry import Box, Rule, merge_intervals
 from dutyline.rosters.parser.lines import TextLine
-from dutyline.rosters.parser.roles import Column, Role
+from dutyline.rosters.parser.roles import Column
 
 EMPTY_COLUMN_COST = 0.5
 # Small enough that a gutter's width only breaks ties.
@@ -65,10 +66,12 @@ def choose_boundaries(candidates: list[list[Gutter]], lines: list[TextLine]) -> 
     return path[1:]
 
 
-def get_rule_positions(rules: list[Rule], lines: list[TextLine]) -> list[float]:
-    """Return the positions of the vertical rules that run beside any of `lines`."""
-    ys = [line.center_y for line in lines]
-    return sorted({r.position for r in rules if bisect_left(ys, r.start) < bisect_left(ys, r.end)})
+def get_rule_positions(rules: list[Rule], boxes: Sequence[Box]) -> list[float]:
+    """Return the positions of the vertical rules that run beside any of `boxes`."""
+    ys = sorted(box.center_y for box in boxes)
+    return sorted(
+        {rule.position for rule in rules if bisect_left(ys, rule.start) < bisect_left(ys, rule.end)}
+    )
 
 
 def find_boundaries(columns: list[Column], lines: list[TextLine], rules: list[Rule]) -> list[float]:
@@ -76,7 +79,7 @@ def find_boundaries(columns: list[Column], lines: list[TextLine], rules: list[Ru
     intervals = get_text_intervals(lines)
     lefts = sorted(left for left, _ in intervals)
     rights = sorted(right for _, right in intervals)
-    positions = get_rule_positions(rules, lines)
+    positions = get_rule_positions(rules, [columns[0], *lines])
     candidates = []
     for column, following in pairwise(columns):
         ruled = [(x, x) for x in positions if column.right - 1 <= x <= following.left + 1]
@@ -84,20 +87,11 @@ def find_boundaries(columns: list[Column], lines: list[TextLine], rules: list[Ru
     return choose_boundaries(candidates, lines)
 
 
-def add_untitled_label_column(columns: list[Column], lines: list[TextLine]) -> list[Column]:
-    """Add the line column of a table whose top left header cell is empty."""
-    first = columns[0]
-    if any(column.role is Role.LINE for column in columns) or (
-        first.role is Role.DUTY and first.day_number is None
-    ):
-        return columns
-    clusters = merge_intervals(get_text_intervals(lines))
-    if len(clusters) < 2 or clusters[0][1] >= first.left:
-        return columns
-    if first.day_number is None and clusters[1][0] >= first.right:
-        return columns
-    left, right = clusters[0]
-    return [Column(left, right, first.top, first.bottom, "", Role.LINE), *columns]
+def crosses_boundary(line: TextLine, boundaries: list[float]) -> bool:
+    return any(
+        bisect_left(boundaries, phrase.left) != bisect_left(boundaries, phrase.right)
+        for phrase in line.phrases
+    )
 
 
 def fit_continued_columns(
@@ -108,7 +102,7 @@ def fit_continued_columns(
     ruled_intervals = list(pairwise(get_rule_positions(rules, lines)))
     if len(ruled_intervals) == len(columns):
         intervals = ruled_intervals
-    elif not any(left < x < right for left, right in clusters for x in boundaries):
+    elif sum(crosses_boundary(line, boundaries) for line in lines) <= len(lines) / 4:
         return columns, boundaries
     elif len(clusters) == len(columns):
         intervals = clusters

@@ -3,8 +3,9 @@
 import re
 from datetime import date, timedelta
 
-from dutyline.rosters.parser.dates import PrintedDate
+from dutyline.rosters.parser.dates import PrintedDate, find_dates
 from dutyline.rosters.parser.entries import DayEntry, RowEntry
+from dutyline.rosters.parser.result import ReviewProblem
 from dutyline.rosters.parser.roles import Role
 from dutyline.rosters.parser.shifts import DayValues
 from dutyline.rosters.parser.values import merge_days
@@ -37,9 +38,11 @@ def resolve_date(printed: PrintedDate, weekday: int | None, reference: date) -> 
 
 
 def find_reference_date(first_date: PrintedDate, captions: list[str]) -> date:
-    """Return a date near the roster's first: in the year that its captions print, or today."""
-    years = [int(year) for caption in captions for year in YEAR_PATTERN.findall(caption)]
-    return (create_date(first_date, years[0]) if years else None) or date.today()
+    """Return a date near the roster's: from its captions' first date or year, or else today."""
+    text = "\n".join(captions)
+    candidates = [create_date(printed, printed.year or 0) for printed in find_dates(text)]
+    candidates += [create_date(first_date, int(year)) for year in YEAR_PATTERN.findall(text)]
+    return next(filter(None, candidates), date.today())
 
 
 def date_week(entry: RowEntry, week_date: date) -> None:
@@ -59,34 +62,37 @@ def date_week(entry: RowEntry, week_date: date) -> None:
 
 
 def resolve_days(entries: list[RowEntry], captions: list[str]) -> list[tuple[date, DayEntry]]:
-    """Pair each day with its date, and set its weekday. Return nothing if no date is printed."""
+    """Pair each day with its date. Return nothing if no date is printed."""
     printed_dates = (entry.week_date or day.date for entry in entries for day in entry.days)
     first_date = next(filter(None, printed_dates), None)
     if first_date is None:
         return []
-    previous = (
-        resolve_date(first_date, None, find_reference_date(first_date, captions)) or date.today()
-    )
+    previous = find_reference_date(first_date, captions)
     resolved_days = []
     for entry in entries:
         if entry.week_date and (week_date := resolve_date(entry.week_date, None, previous)):
             date_week(entry, week_date)
         for day in entry.days:
             resolved = resolve_date(day.date, day.weekday, previous) if day.date else None
-            resolved_days.append((resolved or previous + timedelta(1), day))
-            check_date(day, resolved, previous if len(resolved_days) > 1 else None)
-            previous = resolved_days[-1][0]
+            if resolved is None:
+                flag_date(day, "impossible" if day.date else "missing")
+            elif day.weekday not in (None, resolved.weekday()):
+                flag_date(day, "conflicting")
+            previous = resolved or previous + timedelta(1)
+            resolved_days.append((previous, day))
     return resolved_days
 
 
-def check_date(day: DayEntry, resolved: date | None, previous: date | None) -> None:
-    printed_text = "/".join(str(part) for part in day.date or () if part)
-    if resolved is None:
-        day.values.flag("day", "impossible" if day.date else "missing", printed_text)
-    elif day.weekday not in (None, resolved.weekday()) or (
-        previous and abs(resolved - previous) > MAX_DATE_STEP
-    ):
-        day.values.flag("day", "conflicting", printed_text)
+def flag_date(day: DayEntry, problem: ReviewProblem) -> None:
+    day.values.flag("day", problem, "/".join(str(part) for part in day.date or () if part))
+
+
+def flag_isolated_dates(resolved_days: list[tuple[date, DayEntry]]) -> None:
+    dates = [resolved for resolved, _ in resolved_days]
+    for index, (resolved, day) in enumerate(resolved_days):
+        neighbours = dates[max(index - 1, 0) : index] + dates[index + 1 : index + 2]
+        if neighbours and all(abs(resolved - other) > MAX_DATE_STEP for other in neighbours):
+            flag_date(day, "conflicting")
 
 
 def is_dated(entries: list[RowEntry]) -> bool:
@@ -105,7 +111,9 @@ def is_dated(entries: list[RowEntry]) -> bool:
 
 def collect_dated_days(entries: list[RowEntry], captions: list[str]) -> dict[date, DayValues]:
     days: dict[date, DayValues] = {}
-    for resolved, day in resolve_days(entries, captions):
+    resolved_days = resolve_days(entries, captions)
+    flag_isolated_dates(resolved_days)
+    for resolved, day in resolved_days:
         if resolved in days:
             merge_days(days[resolved], day.values)
         else:

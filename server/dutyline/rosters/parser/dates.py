@@ -30,13 +30,14 @@ YEAR = r"(\d{4}|\d\d)"
 DATE_SPELLINGS = [
     (r"(\d{4})[-/.]\s?(\d{1,2})[-/.]\s?(\d{1,2})", (3, 2, 1)),
     (rf"(\d{{1,2}})[-/.]\s?(\d{{1,2}})[-/.]\s?{YEAR}", (1, 2, 3)),
-    (rf"{DAY}[-/\s.]*(?:of\s)?({MONTH})\.?(?:[-/\s,']+{YEAR})?", (1, 2, 3)),
+    (rf"{DAY}[-/\s.]*(?:of\s)?({MONTH})\.?(?:[-/\s,']*{YEAR})?", (1, 2, 3)),
     (rf"({MONTH})\.?\s{DAY}(?:[\s,]+(\d{{4}}))?", (2, 1, 3)),
     (r"(\d{1,2})/(\d{1,2})()", (1, 2, 3)),
 ]
 DATE = "(?:{})".format("|".join(source for source, _ in DATE_SPELLINGS))
 
 DATE_PATTERNS = [(re.compile(source, re.IGNORECASE), order) for source, order in DATE_SPELLINGS]
+ANY_DATE_PATTERN = re.compile(DATE, re.IGNORECASE)
 WEEKDAY_PATTERN = re.compile(rf"\b{WEEKDAY}", re.IGNORECASE)
 WEEKDAY_WITH_DATE = re.compile(rf"\b{WEEKDAY}[\s,.]*(?:the\s)?{DATE}", re.IGNORECASE)
 WEEKDAY_RANGE = re.compile(
@@ -70,6 +71,8 @@ def get_weekday(name: str) -> int:
 
 
 def parse_date(text: str) -> PrintedDate | None:
+    if not ANY_DATE_PATTERN.fullmatch(text):
+        return None
     for pattern, order in DATE_PATTERNS:
         if match := pattern.fullmatch(text):
             day, month, year = match.group(*order)
@@ -79,6 +82,10 @@ def parse_date(text: str) -> PrintedDate | None:
                 int(year) + (2000 if len(year) == 2 else 0) if year else None,
             )
     return None
+
+
+def find_dates(text: str) -> list[PrintedDate]:
+    return [date for match in ANY_DATE_PATTERN.finditer(text) if (date := parse_date(match[0]))]
 
 
 def parse_day_name(text: str) -> DayName | None:

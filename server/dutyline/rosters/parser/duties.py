@@ -80,6 +80,10 @@ def find_duties(duties: DutyIndex, duty_number: str, weekday: int) -> list[DayVa
 
 def apply_duty(values: DayValues, weekday: int, duties: DutyIndex) -> None:
     """Complete a day that names a duty."""
+    if values.cell_text and not values.day_code and get_duty_key(values.cell_text) in duties:
+        values.duty_number = values.source_text = values.cell_text
+        values.spans, values.routes = [], []
+        values.reasons = [reason for reason in values.reasons if reason.problem != "unreadable"]
     if values.duty_number is None:
         return
     definitions = find_duties(duties, values.duty_number, weekday)

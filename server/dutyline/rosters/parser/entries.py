@@ -5,13 +5,14 @@ from dataclasses import dataclass, field, replace
 from itertools import chain, groupby
 
 from dutyline.rosters.parser.cells import EMPTY_CELL, Cell
+from dutyline.rosters.parser.codes import ROUTE_LABEL
 from dutyline.rosters.parser.dates import (
     DayName,
     PrintedDate,
     find_weekdays,
     parse_day_name,
 )
-from dutyline.rosters.parser.roles import TIME_ROLES, VALUE_ROLES, Column, Role
+from dutyline.rosters.parser.roles import VALUE_ROLES, Column, Role
 from dutyline.rosters.parser.shifts import DayValues
 from dutyline.rosters.parser.tables import Row, Table
 from dutyline.rosters.parser.times import TIME_RANGE_PATTERN
@@ -19,7 +20,6 @@ from dutyline.rosters.parser.values import read_day
 
 LABEL_PREFIX = re.compile(r"^(?:line|week|wk|row|no)\b[\s.:]*(?=\w)|^#|[.*]$", re.IGNORECASE)
 UNLABELLED_ROUTES = re.compile(r"\n[A-Z]?\d{1,3}[A-Z]?(?:(?:,| /) ?[A-Z]?\d{1,3}[A-Z]?)+$")
-ROUTE_LABEL = re.compile(r"\b(?:routes?|rtes?|rts?)\b", re.IGNORECASE)
 
 
 @dataclass
@@ -35,12 +35,15 @@ class RowEntry:
 
     table: Table
     row: Row
-    is_grid: bool
     label: str = ""
     rotation_name: str = ""
     # The date that a grid's row gives for its whole week.
     week_date: PrintedDate | None = None
     days: list[DayEntry] = field(default_factory=list)
+
+    @property
+    def is_grid(self) -> bool:
+        return self.table.is_grid
 
 
 def get_cell(table: Table, row: Row, role: Role) -> Cell:
@@ -83,20 +86,6 @@ def split_panels(table: Table) -> list[Table]:
     ]
 
 
-def infer_time_column(table: Table) -> None:
-    """If no title names the times, take them from the column that ranges fill."""
-    if any(column.role in TIME_ROLES for column in table.columns):
-        return
-    for index, column in enumerate(table.columns):
-        range_count = sum(
-            bool(TIME_RANGE_PATTERN.search(row.cells[index].text)) for row in table.rows
-        )
-        if column.role in (Role.OTHER, Role.DURATION, Role.NOTES) and range_count * 3 > len(
-            table.rows
-        ):
-            column.role = Role.SHIFT
-
-
 def read_grid_days(table: Table, row: Row, has_unlabelled_routes: bool) -> list[DayEntry]:
     days = []
     for _, group in groupby(
@@ -129,21 +118,24 @@ def read_row_days(table: Table, row: Row) -> list[DayEntry]:
     return days
 
 
+def is_continuation(previous: Row, row: Row, is_grid: bool) -> bool:
+    if len(previous.cells) != len(row.cells):
+        return False
+    if not row.has_key:
+        return row.is_first_on_page or not (is_grid or row.captions)
+    has_range = any(TIME_RANGE_PATTERN.search(cell.text) for cell in previous.cells)
+    return row.is_first_on_page and not previous.has_key and has_range
+
+
 def join_divided_rows(tables: list[Table]) -> None:
-    """Join values with no key to the row that they continue, on the same or the previous page."""
+    """Join values that have no key to the row that they belong to, which may be on another page."""
     previous: Row | None = None
     for table in tables:
         rows = []
         for row in table.rows:
-            can_join = previous is not None and len(previous.cells) == len(row.cells)
-            if (
-                previous
-                and can_join
-                and row.is_first_on_page
-                and not (row.has_key and previous.has_key)
-            ):
+            if previous and is_continuation(previous, row, table.is_grid):
                 previous.cells = list(map(Cell.append, previous.cells, row.cells))
-                previous.has_key = True
+                previous.has_key = previous.has_key or row.has_key
             else:
                 rows.append(row)
                 previous = row
@@ -151,11 +143,10 @@ def join_divided_rows(tables: list[Table]) -> None:
 
 
 def read_entry(table: Table, row: Row, has_unlabelled_routes: bool) -> RowEntry:
-    is_grid = any(column.day_number is not None for column in table.columns)
     label_cell = get_cell(table, row, Role.LINE)
-    entry = RowEntry(table, row, is_grid, LABEL_PREFIX.sub("", get_printed_text(label_cell)))
+    entry = RowEntry(table, row, LABEL_PREFIX.sub("", get_printed_text(label_cell)))
     entry.rotation_name = get_printed_text(get_cell(table, row, Role.ROTATION))
-    if is_grid:
+    if entry.is_grid:
         entry.days = read_grid_days(table, row, has_unlabelled_routes)
         week_name = parse_day_name(get_cell(table, row, Role.DATE).text or entry.label)
         entry.week_date = week_name.date if week_name else None
@@ -166,34 +157,35 @@ def read_entry(table: Table, row: Row, has_unlabelled_routes: bool) -> RowEntry:
     return entry
 
 
-def is_roster_row(entry: RowEntry) -> bool:
-    """Tell a row from a legend or a summary that happens to align with the columns."""
-    has_times = any(span.start and span.end for day in entry.days for span in day.values.spans)
-    if not entry.is_grid:
-        return (
-            has_times
-            or entry.days[0].weekday is not None
-            or entry.days[0].date is not None
-            or (entry.row.has_key and any(map(str.isdigit, entry.days[0].values.duty_number or "")))
-        )
+def is_roster_row(entry: RowEntry, previous_label: str) -> bool:
+    """Tell a row from a legend, a summary or a page number that aligns with the columns."""
+    days = [day.values for day in entry.days]
+    if any(span.start and span.end for values in days for span in values.spans):
+        return True
     if not entry.row.has_key:
-        return has_times
-    code_count = sum(day.values.day_code is not None for day in entry.days)
+        return False
+    if not entry.is_grid:
+        first = entry.days[0]
+        has_duty = any(map(str.isdigit, first.values.duty_number or ""))
+        return first.weekday is not None or first.date is not None or has_duty
+    if all(values.is_blank for values in days):
+        return entry.label == get_next_label(previous_label)
     is_numbered = any(map(str.isdigit, entry.label)) or len(entry.label) == 1
-    has_values = any(day.values.day_code or day.values.duty_number for day in entry.days)
-    is_blank = all(day.values.is_blank for day in entry.days)
     return (
-        has_times
-        or code_count > 1
-        or (is_numbered and (has_values or (is_blank and not entry.row.captions)))
+        is_numbered
+        or entry.week_date is not None
+        or sum(bool(values.day_code) for values in days) > 1
     )
+
+
+def get_next_label(label: str) -> str:
+    return str(int(label) + 1) if label.isdecimal() else f"{label}+"
 
 
 def read_entries(tables: list[Table]) -> list[RowEntry]:
     join_divided_rows(tables)
-    entries = []
+    entries: list[RowEntry] = []
     for table in chain.from_iterable(map(split_panels, tables)):
-        infer_time_column(table)
         texts = [
             cell.text
             for row in table.rows
@@ -203,5 +195,8 @@ def read_entries(tables: list[Table]) -> list[RowEntry]:
         has_unlabelled_routes = any(
             UNLABELLED_ROUTES.search(text) and not ROUTE_LABEL.search(text) for text in texts
         )
-        entries += [read_entry(table, row, has_unlabelled_routes) for row in table.rows]
-    return [entry for entry in entries if is_roster_row(entry)]
+        for row in table.rows:
+            entry = read_entry(table, row, has_unlabelled_routes)
+            if is_roster_row(entry, entries[-1].label if entries else "0"):
+                entries.append(entry)
+    return entries

@@ -4,7 +4,13 @@ import re
 from dataclasses import dataclass, field
 from itertools import pairwise
 
-from dutyline.rosters.parser.codes import DOUBT_PATTERN, SPARE, is_placeholder, parse_day_code
+from dutyline.rosters.parser.codes import (
+    DOUBT_PATTERN,
+    ROUTE_LABEL,
+    SPARE,
+    is_placeholder,
+    parse_day_code,
+)
 from dutyline.rosters.parser.shifts import MAX_SHIFT_MINUTES, DayValues, Span
 from dutyline.rosters.parser.times import (
     ANY_TIME,
@@ -30,7 +36,7 @@ TOKEN_SOURCES = {
     rf"(?:{RANGE_SEPARATOR}|\s?/\s?(?={CLOCK_TIME}{NOT_A_RANGE_START}))(?P<end>{CLOCK_TIME})",
     "compact_range": rf"(?!\d{{3}}\W+\d{{3}}\b)(?P<compact_start>{COMPACT_TIME}){RANGE_SEPARATOR}"
     rf"(?P<compact_end>{COMPACT_TIME})(?!-\d{{3}})",
-    "routes": rf"(?:routes?|rtes?|rts?|svc|r(?=:))(?![a-z])[.:]*\s*"
+    "routes": rf"(?:{ROUTE_LABEL.pattern}|r:)\s*"
     rf"(?P<route_list>\w+(?:{ROUTE_SEPARATOR}\w+(?![\w:]|\.\d)| {IDENTIFIER})*)",
     "duty": rf"(?:(?:duty|shift|run|job|turn|dty)(?:\sno)?[.:\s#]*|#)(?P<duty_number>{IDENTIFIER})",
     "duration": r"(?:hrs|hours|paid|total|spread|work(?:ed)?)[.:\s]*\d+(?:[:.h]\d+)?(?![\d:.]|\s?-)"
@@ -40,28 +46,29 @@ TOKEN_SOURCES = {
     rf"|[mb](?=:?\s?{ANY_TIME}{RANGE_SEPARATOR}\d)",
     "labelled_time": r"(?:(?:sign|book|s)[\s/-]?)?(?:on|off|start|finish|fin|end)[.:\s]*"
     rf"(?P<label_value>{ANY_TIME})(?!{RANGE_SEPARATOR}\d)",
-    "damaged_range": rf"(?P<valid_start>{ANY_TIME})\s?-(?!\s?{ANY_TIME}{RANGE_SEPARATOR}\d)"
-    rf" ?(?P<damaged_end>[\w:.?]{{3,}}|$|(?=\n))"
-    rf"|(?P<damaged_start>[\w:.?]{{3,}}) ?- ?(?P<valid_end>{ANY_TIME})(?!{RANGE_SEPARATOR}\d)",
+    "damaged_range": rf"(?P<valid_start>{ANY_TIME})\s?(?:-|to\b)"
+    rf"(?!\s?{ANY_TIME}{RANGE_SEPARATOR}\d) ?(?P<damaged_end>[\w:.?]{{3,}}|$|(?=\n))"
+    r"|(?P<damaged_start>[\w:.?]{3,} ?|)(?:-|to\b) ?"
+    rf"(?P<valid_end>{ANY_TIME})(?!{RANGE_SEPARATOR}\d)",
     "time": CLOCK_TIME,
     "list": rf"{IDENTIFIER}(?:\s*,\s*{IDENTIFIER})+|{IDENTIFIER}(?:\s/\s{IDENTIFIER})+",
     "identifier": rf"{IDENTIFIER}(?:[/-]\w{{1,2}}\b)?",
-    "word": r"[^\s,;()\[\]@&+-]+",
+    "word": r"(?!/)[^\s,;()\[\]@&+-]+",
 }
 TOKEN_PATTERN = re.compile(
     "|".join(f"(?P<{name}>{source})" for name, source in TOKEN_SOURCES.items()), re.IGNORECASE
 )
 DAMAGED_TIME = re.compile(r"\d\S*[:.]\w|\w[:.]\S*\d|^(?=.*\d.*\d)[\dOoIl]{4}$")
+PAID_DAY_OFF_HOURS = re.compile(r"0?(?:7[:.](?:36|60)|[08][:.]00)")
 COMPACT_NUMBER = re.compile(r"\d{4}")
-ROUTE_LABEL = re.compile(r"(?:routes?|rtes?|rts?|and|-)[.:]?", re.IGNORECASE)
 LOCATION_PREFIX = re.compile(r"(?:at|in)\b\s*", re.IGNORECASE)
 
 
 def split_routes(text: str) -> list[str]:
     """Split a list of routes. Spaces separate numbered routes, but not the words of a name."""
     routes: list[str] = []
-    for item in re.split(ROUTE_SEPARATOR, text):
-        names = [name for name in item.split() if not ROUTE_LABEL.fullmatch(name)]
+    for item in re.split(rf"{ROUTE_SEPARATOR}|\s(?:and|-)\s", ROUTE_LABEL.sub("", text)):
+        names = item.split()
         are_numbered = all(any(map(str.isdigit, name)) for name in names)
         routes += names if are_numbered else [" ".join(names)]
     return routes
@@ -137,7 +144,7 @@ class FreeTextReader:
                 or token["damaged_start"]
             )
             end = token["end"] or token["compact_end"] or token["valid_end"] or token["damaged_end"]
-            self.add_span(start, end)
+            self.add_span(start.strip(), end)
             return
         is_break_value = self.expects_break or self.has_only_breaks
         self.close_break()
@@ -156,8 +163,9 @@ class FreeTextReader:
             self.identifiers.append(text)
 
     def read_word(self, text: str) -> None:
-        code = parse_day_code(text) if len(text) > 2 else None
-        if code:
+        code = parse_day_code(text)
+        # Beside other text, one or two letters are more likely an initial than a day off.
+        if code and (len(text) > 2 or code == SPARE):
             self.values.day_code = code
             self.known_texts.append(text)
         elif self.open_break or self.expects_break or self.has_only_breaks:
@@ -198,7 +206,7 @@ class FreeTextReader:
             for time in self.times:
                 if not is_duration_of(time, pieces[0].start, pieces[-1].end):
                     self.values.flag("day", "unreadable", time)
-        elif self.times:
+        elif not (self.values.day_code and PAID_DAY_OFF_HOURS.fullmatch(" ".join(self.times))):
             self.pair_times()
         last_line = text.rpartition("\n")[2]
         if (
@@ -211,15 +219,17 @@ class FreeTextReader:
             self.read_duty_number()
 
     def find_compact_times(self) -> None:
-        """Take two of the four-digit numbers as times, if only one neighbouring pair can be."""
+        """Take four-digit numbers as times, if only one choice of them makes a shift."""
         numbers = [text for text in self.identifiers if COMPACT_NUMBER.match(text)]
         pairs = [pair for pair in pairwise(numbers) if is_plausible_shift(*pair)]
         if len(numbers) == 3 and numbers[0].startswith("0"):
             pairs = [pair for pair in pairs if pair[0] == numbers[0]]
-        if len(pairs) == 1 and len(numbers) <= 3:
+        if len(numbers) == 4 and is_plausible_shift(numbers[0], numbers[-1]):
+            self.times = numbers
+        elif len(pairs) == 1 and len(numbers) <= 3:
             self.times = list(pairs[0])
-            for text in self.times:
-                self.identifiers.remove(text)
+        for text in self.times:
+            self.identifiers.remove(text)
 
     def pair_times(self) -> None:
         times = self.times

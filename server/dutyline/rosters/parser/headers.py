@@ -6,8 +6,9 @@ from dataclasses import dataclass
 from itertools import pairwise
 from operator import attrgetter
 
+from dutyline.rosters.parser.captions import is_table_heading
 from dutyline.rosters.parser.codes import parse_day_code
-from dutyline.rosters.parser.dates import DayName, parse_day_name
+from dutyline.rosters.parser.dates import WEEKDAY, DayName, parse_day_name
 from dutyline.rosters.parser.lines import Phrase, TextLine, create_phrase
 from dutyline.rosters.parser.roles import (
     TIME_ROLES,
@@ -19,15 +20,24 @@ from dutyline.rosters.parser.roles import (
 )
 
 MIN_DAY_COLUMN_COUNT = 3
-# The space between two lines of one header, as a fraction of the line height.
-MAX_HEADER_LINE_GAP = 1.8
+# The space between a header's tiers and within a wrapped title, as fractions of the line height.
+MAX_TIER_GAP = 3.0
+MAX_WRAP_GAP = 0.7
+GROUP_ROLES = {Role.BREAK, Role.SHIFT}
 WEEKDAY_INITIALS = "MTWTFSS"
 
-VALUE_PATTERN = re.compile(r"\d:\d\d|(?<![\d.])\d\d?\.\d\d(?![\d.])|^\d{3,4}(?:$| ?- ?\d{3})")
+VALUE_PATTERN = re.compile(
+    r"\d:\d\d|(?<![\d.])\d\d?\.\d\d(?![\d.])|^(?i:duty |shift )?\d{3,4}(?:$| ?-)"
+)
 WEEK_GROUP_PATTERN = re.compile(r"(?:week|wk)\s?(?:\d|[ab]|one|two)\b.*", re.IGNORECASE)
+WRAPPED_SIGN_OFF = re.compile(r"(?:sign|book|time|clock|knock|on)\W* off", re.IGNORECASE)
+WRAPPED_CODE = re.compile(r"day off|rest day", re.IGNORECASE)
 YEAR_PATTERN = re.compile(r"20\d\d")
 # Neighbours that one space separates in a fixed-width report, and that never form one title.
-SEPARATE_TITLES = re.compile(r"(?:line|week) day|day (?:duty|shift)|on off|off on|start finish")
+SEPARATE_TITLES = re.compile(
+    rf"{WEEKDAY} {WEEKDAY}|(?:line|week) day|day (?:duty|shift)|on off|off on|start finish",
+    re.IGNORECASE,
+)
 
 DayPhrase = tuple[Phrase, DayName]
 
@@ -43,12 +53,14 @@ class Header:
 def split_titles(phrase: Phrase) -> list[Phrase]:
     groups = [[phrase.words[0]]]
     for previous, word in pairwise(phrase.words):
-        pair = (previous.text, word.text)
-        are_weekdays = all(text.isalpha() and parse_day_name(text) for text in pair)
-        if are_weekdays or SEPARATE_TITLES.fullmatch(" ".join(pair).lower()):
+        if SEPARATE_TITLES.fullmatch(f"{previous.text} {word.text}"):
             groups.append([])
         groups[-1].append(word)
-    return [create_phrase(group) for group in groups]
+    return [create_phrase(group) for group in groups] if len(groups) > 1 else [phrase]
+
+
+def get_titles(line: TextLine) -> list[Phrase]:
+    return [title for phrase in line.phrases for title in split_titles(phrase)]
 
 
 def find_day_phrases(phrases: list[Phrase]) -> list[DayPhrase]:
@@ -76,42 +88,82 @@ def count_titles(line: TextLine) -> int:
     """Return the number of recognised titles in a line that could belong to a header, else 0."""
     if any(VALUE_PATTERN.search(phrase.text) for phrase in line.phrases):
         return 0
-    phrases = [title for phrase in line.phrases for title in split_titles(phrase)]
+    phrases = get_titles(line)
     if day_phrases := find_day_phrases(phrases):
         return len(day_phrases)
-    if any(parse_day_name(phrase.text) for phrase in phrases):
+    if phrases[0].text.isdecimal() or any(parse_day_name(phrase.text) for phrase in phrases):
         return 0
     titles = [phrase.text for phrase in phrases if is_header_phrase(phrase.text)]
     if all(parse_day_code(title) for title in titles):
         return 0
-    return len(titles) if len(titles) * 3 >= len(phrases) else 0
+    return len(titles) if len(titles) * 4 >= len(phrases) else 0
 
 
-def completes_titles(line: TextLine, line_above: TextLine) -> bool:
+def join_vertically(upper: TextLine, lower: TextLine) -> list[str]:
+    """Return each phrase of `lower` with the phrase above it in `upper`, if any, before it."""
+    return [
+        " ".join(
+            [above.text for above in upper.phrases if above.overlaps_horizontally(phrase)]
+            + [phrase.text]
+        )
+        for phrase in lower.phrases
+    ]
+
+
+def completes_title(phrase: Phrase, joined_text: str) -> bool:
     """Recognise a wrapped "Off" or piece number, which would otherwise look like a value."""
-    for phrase in line.phrases:
-        above = [other for other in line_above.phrases if other.overlaps_horizontally(phrase)]
-        title = f"{above[0].text} {phrase.text}" if above else ""
-        if not re.fullmatch(
-            r"(sign|book|time|clock) off|(start|finish|end|on|off) \d", title.lower()
-        ):
+    if phrase.text in ("1", "2", "3"):
+        return find_role(joined_text) in TIME_ROLES
+    if parse_day_code(phrase.text):
+        return WRAPPED_SIGN_OFF.fullmatch(joined_text) is not None
+    return is_header_phrase(phrase.text)
+
+
+def continues_header(
+    lines: list[TextLine], title_counts: list[int], start: int, index: int
+) -> bool:
+    line = lines[index]
+    if not are_adjacent(lines[index - 1], line, MAX_TIER_GAP):
+        return False
+    # A wrapped "Day off" in the first row would otherwise look like a title.
+    for below in lines[index + 1 : index + 3]:
+        joined_texts = set(join_vertically(line, below)) - {phrase.text for phrase in below.phrases}
+        if any(map(WRAPPED_CODE.fullmatch, joined_texts)):
             return False
-    return True
+    if len(line.phrases) == 1:
+        is_enclosed = sum(title_counts[index + 1 : index + 2]) > 1
+        is_touching = are_adjacent(lines[index - 1], line, MAX_WRAP_GAP)
+        if not is_enclosed and (not is_touching or is_table_heading(line.text)):
+            return False
+    return (
+        title_counts[index] > 0
+        or is_day_number_line(line.phrases)
+        or any(
+            all(map(completes_title, line.phrases, join_vertically(above, line)))
+            for above in lines[start:index]
+        )
+    )
 
 
-def are_adjacent(upper: TextLine, lower: TextLine) -> bool:
+def are_adjacent(upper: TextLine, lower: TextLine, max_gap: float) -> bool:
     height = min(upper.height, lower.height)
     is_same_size = max(upper.height, lower.height) < 1.5 * height
-    return is_same_size and lower.top - upper.bottom < MAX_HEADER_LINE_GAP * height
+    return is_same_size and lower.top - upper.bottom < max_gap * height
 
 
-def is_upper_tier(line: TextLine, lower: TextLine, title_count: int) -> bool:
-    """Tell the top of a wrapped title from a heading such as "Line 1" above the table."""
-    if len(line.phrases) > 1:
-        return title_count > 0
-    is_heading = line.left <= lower.left + line.height or WEEK_GROUP_PATTERN.fullmatch(line.text)
-    is_touching = lower.top - line.bottom < line.height / 2
-    return title_count > 0 and (not is_heading or (is_touching and line.text.isalpha()))
+def is_upper_tier(line: TextLine, lower: TextLine) -> bool:
+    """Tell group titles and the tops of wrapped titles from a heading above the table."""
+    is_heading = len(line.phrases) == 1 and " " in line.text and is_table_heading(line.text)
+    if is_heading or ":" in line.text or not count_titles(line):
+        return False
+    if are_adjacent(line, lower, MAX_WRAP_GAP):
+        return True
+    titles = get_titles(line)
+    has_groups = any(
+        is_header_phrase(title.text) and find_role(title.text) in GROUP_ROLES for title in titles
+    )
+    has_groups = has_groups and (len(titles) > 1 or line.left > lower.left + 3 * line.height)
+    return are_adjacent(line, lower, MAX_TIER_GAP) and bool(has_groups or find_day_phrases(titles))
 
 
 def stack_titles(phrases: list[Phrase]) -> list[Column]:
@@ -194,7 +246,7 @@ def build_columns(lines: list[TextLine]) -> list[Column] | None:
     day_lines = []
     titles = []
     for line in lines:
-        phrases = [title for phrase in line.phrases for title in split_titles(phrase)]
+        phrases = get_titles(line)
         if day_phrases := find_day_phrases(phrases):
             day_lines.append(day_phrases)
         day_titles = [phrase for phrase, _ in day_phrases]
@@ -209,10 +261,9 @@ def build_columns(lines: list[TextLine]) -> list[Column] | None:
     columns = stack_titles(titles)
     assign_roles(columns)
     roles = {column.role for column in columns}
-    has_day = bool(roles & {Role.DAY, Role.DATE})
-    has_duty = Role.DUTY in roles
-    has_times = bool(roles & (TIME_ROLES | {Role.DURATION}))
-    return columns if has_day + has_duty + has_times >= 2 else None
+    has_key = bool(roles & {Role.DAY, Role.DATE, Role.DUTY, Role.LINE})
+    has_values = bool(roles & TIME_ROLES) or len(roles - {Role.OTHER, Role.NAME, Role.NOTES}) >= 2
+    return columns if has_key and has_values else None
 
 
 def find_headers(lines: list[TextLine]) -> list[Header]:
@@ -222,20 +273,12 @@ def find_headers(lines: list[TextLine]) -> list[Header]:
         min_index = headers[-1].end_index if headers else 0
         if title_count < 2 or index < min_index:
             continue
-        start, end = index, index + 1
-        while (
-            start > min_index
-            and are_adjacent(lines[start - 1], lines[start])
-            and is_upper_tier(lines[start - 1], lines[index], title_counts[start - 1])
-        ):
-            start -= 1
-        while end < len(lines) and are_adjacent(lines[end - 1], lines[end]):
-            line = lines[end]
-            is_title_line = title_counts[end] and not WEEK_GROUP_PATTERN.fullmatch(line.text)
-            is_wrapped_title = any(completes_titles(line, above) for above in lines[start:end])
-            if not (is_title_line or is_wrapped_title or is_day_number_line(line.phrases)):
-                break
+        end = index + 1
+        while end < len(lines) and continues_header(lines, title_counts, index, end):
             end += 1
+        start = max(range(index, end), key=title_counts.__getitem__)
+        while start > min_index and is_upper_tier(lines[start - 1], lines[start]):
+            start -= 1
         if columns := build_columns(lines[start:end]):
             headers.append(Header(columns, start, end))
     return headers

@@ -12,6 +12,8 @@ MAX_LINE_OFFSET = 0.3
 MAX_SPACE_WIDTH = 0.8
 MAX_UNSPACED_GAP = 0.3
 
+FIXED_WIDTH_TOLERANCE = 0.02
+
 
 @dataclass(slots=True)
 class Phrase(Box):
@@ -36,9 +38,18 @@ def create_phrase(words: list[Word]) -> Phrase:
     return Phrase(first.left, words[-1].right, first.top, first.bottom, words, text)
 
 
+def is_fixed_width_space(previous: Word, word: Word, gap: float) -> bool:
+    """Return whether `gap` is one character wide, as a space is in a monospaced font."""
+    return all(
+        abs((each.right - each.left) / len(each.text) - gap) < FIXED_WIDTH_TOLERANCE * gap
+        for each in (previous, word)
+    )
+
+
 def is_same_phrase(previous: Word, word: Word, vertical_rules: list[Rule]) -> bool:
     max_gap = MAX_SPACE_WIDTH if word.follows_space else MAX_UNSPACED_GAP
-    if word.left - previous.right > max_gap * word.height:
+    gap = word.left - previous.right
+    if gap > max_gap * word.height and not is_fixed_width_space(previous, word, gap):
         return False
     first_index = bisect_left(vertical_rules, (previous.right - 1,))
     last_index = bisect_left(vertical_rules, (word.left + 1,))

@@ -40,7 +40,7 @@ def remove_watermarks(words: list[Word]) -> list[Word]:
 
 def read_page(document: pypdfium2.PdfDocument, index: int) -> Page:
     with closing(document[index]) as page, closing(page.get_textpage()) as text_page:
-        words, quarter_turns = read_words(text_page.raw)
+        words, quarter_turns = read_words(text_page)
         words = remove_watermarks(words)
         drawings = read_drawings(page.raw, words, quarter_turns)
     return Page(

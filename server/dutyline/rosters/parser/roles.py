@@ -27,6 +27,8 @@ class Role(Enum):
     ROUTES = auto()
     # Free text that holds a day's times, as in a grid.
     SHIFT = auto()
+    # In a grid with a row for each value, the column that says "On", "Off" or "Duty".
+    VALUE_LABEL = auto()
     DURATION = auto()
     NOTES = auto()
     NAME = auto()
@@ -54,7 +56,7 @@ VALUE_ROLES = TIME_ROLES | {
     Role.ROUTES,
 }
 
-START = r"on|(?:sign|book|clock|log|s)on|starts?|starting|st|begins?|commence\w*|report\w*|from|in"
+START = r"on|(?:sign|book|clock|log|s)on|starts?|starting|begins?|commence\w*|report\w*|from|in"
 FINISH = (
     r"off|(?:sign|book|clock|log|knock|s)off|finish\w*|fin|ends?|ending|cease|stop|to|until|out"
     r"|clear|release|conclude"
@@ -68,6 +70,10 @@ DUTY = r"duty|duties|shifts?|runs?|jobs?|turn|diagram|block|board|work|working|d
 NAME = r"drivers?|names?|surname|operator|employee|emp|staff|payroll|allocated|holder"
 
 
+def has_day_columns(columns: list[Column]) -> bool:
+    return any(column.day_number is not None for column in columns)
+
+
 def compile_terms(*terms: str) -> re.Pattern[str]:
     """Match a title that contains each of `terms` as whole words."""
     return re.compile("".join(rf"(?=.*\b(?:{term})\b)" for term in terms))
@@ -76,7 +82,8 @@ def compile_terms(*terms: str) -> re.Pattern[str]:
 # The first match wins, so the more specific titles come first.
 ROLE_PATTERNS = [
     (Role.DATE, compile_terms(r"dates?|w [ce]|(?:week|wk) (?:start|commenc|beginn|end|of)\w*")),
-    (Role.OTHER, compile_terms(r"bus|vehicle|fleet|type|trip|allowance|phone|signature")),
+    (Role.OTHER, compile_terms(r"bus|vehicle|fleet|type|allowance|phone|signature")),
+    (Role.OTHER, compile_terms(r"trip|pull|depart\w*|arriv\w*")),
     (Role.BREAK_LOCATION, compile_terms(BREAK, LOCATION)),
     (Role.BREAK, compile_terms(BREAK, START, FINISH)),
     (Role.BREAK_START, compile_terms(BREAK, START)),
@@ -85,16 +92,16 @@ ROLE_PATTERNS = [
     (Role.BREAK, compile_terms(BREAK)),
     (Role.OTHER, compile_terms(f"{START}|{FINISH}", LOCATION.replace("|at|", "|"))),
     (Role.DURATION, compile_terms(DURATION + r"|(?:work|driving|drive|platform) time")),
-    (Role.OTHER, compile_terms(r"days off")),
+    (Role.OTHER, compile_terms(r"days? off")),
     (Role.SHIFT, compile_terms(START, FINISH)),
     (Role.START, compile_terms(START)),
     (Role.FINISH, compile_terms(FINISH)),
     (Role.ROUTES, compile_terms(r"routes?|rtes?|rts?|services?|svc")),
     (Role.SHIFT, compile_terms(r"times?|pieces?|part|portion|half|spell|leg|am|pm")),
-    (Role.NAME, compile_terms(NAME, r"(?<!duty )(?<!shift )(?<!line )\w+$")),
+    (Role.NAME, re.compile(rf"(?!.*\b(?:line|duty|shift)\b).*\b(?:{NAME})\b")),
     (Role.LINE, compile_terms(LINE)),
-    (Role.WEEK, compile_terms(WEEK)),
     (Role.DAY, compile_terms(r"days?|weekday|dow")),
+    (Role.WEEK, compile_terms(WEEK)),
     (Role.DUTY, compile_terms(DUTY)),
     (Role.ROTATION, compile_terms(r"rotation|roster|rota|link|group|cycle|pattern")),
     (Role.OTHER, compile_terms(r"depot")),
@@ -107,6 +114,8 @@ QUALIFIER_PATTERN = re.compile(
     r"sign|book|clock|log|knock|no|nos|nr|num|number|id|of|first|second|1st|2nd|st|nd|s|weekly|daily"
     r"|rostered|taken|operated|driving|[123]"
 )
+MAX_TITLE_WORD_COUNT = 5
+LONG_NUMBER = re.compile(r"\d\d")
 TITLE_WORD = re.compile(r"[a-z]+|\d+")
 
 
@@ -125,8 +134,9 @@ def is_header_phrase(text: str) -> bool:
     """Return whether `text` consists of header vocabulary only."""
     words = get_title_words(text)
     return (
-        len(words) <= 5
-        and not all(word.isdigit() for word in words)
+        len(words) <= MAX_TITLE_WORD_COUNT
+        and not LONG_NUMBER.search(text)
+        and (text == "#" or not all(word.isdigit() for word in words))
         and all(QUALIFIER_PATTERN.fullmatch(word) or find_role(word) for word in words)
     )
 

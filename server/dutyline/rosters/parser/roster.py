@@ -7,7 +7,7 @@ from dutyline.rosters.parser.dated import collect_dated_days, fill_weekdays_from
 from dutyline.rosters.parser.duties import DutyIndex, apply_duty, index_duties, is_duty_entry
 from dutyline.rosters.parser.entries import RowEntry, read_entries
 from dutyline.rosters.parser.errors import RosterParseError
-from dutyline.rosters.parser.result import ParsedRotation, ParsedRow, ParseResult
+from dutyline.rosters.parser.result import ParsedRotation, ParsedRow, ParseResult, ReviewReason
 from dutyline.rosters.parser.roster_lines import RosterLine, group_lines
 from dutyline.rosters.parser.rotations import count_lines, find_stated_ranges, split_rotations
 from dutyline.rosters.parser.shifts import DayValues, resolve_shift
@@ -15,6 +15,7 @@ from dutyline.rosters.parser.tables import Table
 
 MAX_LINE_COUNT = 500
 MAX_DAYS_PER_LINE = 14
+MAX_UNREADABLE_SHARE = 0.35
 # Blank days that are rarer than this, relative to coded days off, are omissions.
 MIN_BLANK_DAY_OFF_RATIO = 0.12
 
@@ -41,6 +42,25 @@ def flag_rare_blank_days(days: list[DayValues]) -> None:
     if len(blank_days) < MIN_BLANK_DAY_OFF_RATIO * sum(bool(values.day_code) for values in days):
         for values in blank_days:
             values.flag("day", "missing")
+
+
+def flag_misunderstood_layout(rows: list[ParsedRow]) -> None:
+    """Flag every row when so many are unreadable that the rest may be misplaced too."""
+    unreadable_count = sum(
+        any(
+            reason.problem not in ("unknown_duty", "struck_through")
+            for reason in row.review_reasons
+        )
+        for row in rows
+    )
+    if unreadable_count > max(MAX_UNREADABLE_SHARE * len(rows), 7):
+        for row in rows:
+            row.review_reasons = row.review_reasons or [
+                ReviewReason(
+                    field="day", problem="unreadable", printed_text=row.source_text or None
+                )
+            ]
+            row.needs_review = True
 
 
 def fill_unlisted_days(lines: list[RosterLine], days_per_line: int) -> None:
@@ -96,17 +116,26 @@ def build_rotating_roster(
     )
 
 
+def build_dated_roster(
+    entries: list[RowEntry], duties: DutyIndex, captions: list[str]
+) -> ParseResult:
+    days = sorted(collect_dated_days(entries, captions).items())
+    rows = [create_row(values, day.weekday(), duties, date=day) for day, values in days]
+    return ParseResult(kind="dated", rows=rows)
+
+
 def build_roster(tables: list[Table], captions: list[str]) -> ParseResult:
     all_entries = read_entries(tables)
     has_lines = any(entry.is_grid or entry.label for entry in all_entries)
     duties = index_duties([entry for entry in all_entries if is_duty_entry(entry, has_lines)])
     entries = [entry for entry in all_entries if not is_duty_entry(entry, has_lines)]
     days = [day.values for entry in entries for day in entry.days]
-    if not any(values.spans or values.duty_number for values in days):
+    if not any(
+        values.spans or values.duty_number or (duties and values.cell_text) for values in days
+    ):
         raise RosterParseError("no_roster")
     flag_rare_blank_days(days)
-    if not is_dated(entries):
-        return build_rotating_roster(entries, duties, captions)
-    dated_days = sorted(collect_dated_days(entries, captions).items())
-    rows = [create_row(values, day.weekday(), duties, date=day) for day, values in dated_days]
-    return ParseResult(kind="dated", rows=rows)
+    build_result = build_dated_roster if is_dated(entries) else build_rotating_roster
+    result = build_result(entries, duties, captions)
+    flag_misunderstood_layout(result.rows)
+    return result

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from itertools import groupby, pairwise
 
 from dutyline.rosters.parser.captions import LINE_HEADING_PATTERN
-from dutyline.rosters.parser.entries import RowEntry
+from dutyline.rosters.parser.entries import RowEntry, get_next_label
 from dutyline.rosters.parser.roles import Role
 from dutyline.rosters.parser.shifts import DayValues
 from dutyline.rosters.parser.values import merge_days
@@ -82,10 +82,6 @@ def fill_labels(entries: list[RowEntry]) -> None:
             for day in entry.days:
                 day.values.flag("day", "missing")
         entry.label = entry.label or previous.label
-
-
-def get_next_label(label: str) -> str:
-    return str(int(label) + 1) if label.isdecimal() else f"{label}+"
 
 
 def find_first_weekday(entries: list[RowEntry]) -> int:

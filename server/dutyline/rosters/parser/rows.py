@@ -4,19 +4,21 @@ import re
 from bisect import bisect_left
 from dataclasses import dataclass
 from itertools import pairwise
+from math import inf
 from typing import Literal, NamedTuple
 
 from dutyline.rosters.parser.dates import find_weekdays, parse_day_name
 from dutyline.rosters.parser.geometry import Rule
 from dutyline.rosters.parser.lines import TextLine
-from dutyline.rosters.parser.roles import VALUE_ROLES, Column, Role, find_role
+from dutyline.rosters.parser.roles import VALUE_ROLES, Column, Role, find_role, has_day_columns
 from dutyline.rosters.parser.times import TIME_PATTERN
 from dutyline.rosters.parser.words import Word
 
 MAX_KEY_LINE_COUNT = 3
 GAP_TOLERANCE = 0.6
-# The space between two lines of one unruled row, as a fraction of the line height.
+# The space between two lines of one unruled row, as fractions of the line height.
 MAX_ROW_LINE_GAP = 0.9
+MAX_LEADING = 0.3
 
 LABEL_PATTERN = re.compile(
     r"(?:[a-z]+[ .-]*)?#?\d{1,5}(?:[a-z]|[/-]\w{1,3})?[.*]?|[a-z]", re.IGNORECASE
@@ -39,9 +41,17 @@ class LineRange(NamedTuple):
     end: int
 
 
+class Spacing(NamedTuple):
+    """The gaps inside and between a table's rows. The defaults stand for unknown."""
+
+    max_inner_gap: float = -inf
+    min_row_gap: float = inf
+    has_inner_rules: bool = False
+
+
 def find_key_column(columns: list[Column]) -> int | None:
     """Return the index of the column that has exactly one value in each row."""
-    is_grid = any(column.day_number is not None for column in columns)
+    is_grid = has_day_columns(columns)
     key_roles = (
         [Role.WEEK, Role.LINE, Role.DATE, Role.NAME]
         if is_grid
@@ -97,6 +107,7 @@ class RowSplitter:
     lines: list[TextLine]
     # The horizontal rules that cross the key column.
     rules: list[Rule]
+    spacing: Spacing
 
     def get_gap(self, index: int) -> float:
         return self.lines[index].top - self.lines[index - 1].bottom
@@ -109,13 +120,14 @@ class RowSplitter:
         return rules[0] if rules and rules[0].position < lower else None
 
     def is_row_edge(self, index: int) -> bool:
-        line = self.lines[index]
-        if self.find_rule(index):
-            return True
+        line, gap, rule = self.lines[index], self.get_gap(index), self.find_rule(index)
+        if gap <= self.spacing.max_inner_gap + GAP_TOLERANCE:
+            return rule is not None and not self.spacing.has_inner_rules
         is_boxed = (
             len(self.rules) > 2 and self.rules[0].position < line.top < self.rules[-1].position
         )
-        return self.get_gap(index) > MAX_ROW_LINE_GAP * line.height * (3 if is_boxed else 1)
+        max_gap = MAX_ROW_LINE_GAP * line.height * (3 if is_boxed else 1)
+        return rule is not None or gap > min(max_gap, self.spacing.min_row_gap)
 
     def choose_gap(
         self, row_start: int, key: LineRange, next_key: LineRange, alignment: Alignment
@@ -134,16 +146,41 @@ class RowSplitter:
             candidates, key=lambda index: abs(self.lines[index - 1].bottom - expected_bottom)
         )
 
-    def split_rows(self, keys: list[LineRange]) -> list[LineRange]:
-        start, end = keys[0].start, keys[-1].end
-        while start > 0 and not self.is_row_edge(start):
-            start -= 1
-        while end < len(self.lines) and not self.is_row_edge(end):
-            end += 1
+    def find_extent(self, keys: list[LineRange]) -> LineRange:
+        """Return the lines from the start of the first row to the end of the last."""
+        return LineRange(
+            next(filter(self.is_row_edge, range(keys[0].start, 0, -1)), 0),
+            next(filter(self.is_row_edge, range(keys[-1].end, len(self.lines))), len(self.lines)),
+        )
+
+    def measure_spacing(self, keys: list[LineRange], edges: list[int]) -> Spacing:
+        inner_indexes = set(range(keys[0].end, keys[-1].start + 1)) - set(edges)
+        max_inner_gap = max(map(self.get_gap, inner_indexes), default=-inf)
+        min_row_gap = min(map(self.get_gap, edges))
+        # Lines that overlap belong to different cells, and say nothing about the leading.
+        height = self.lines[0].height
+        leading = max_inner_gap if max_inner_gap > -height / 4 else MAX_LEADING * height
+        return Spacing(
+            max_inner_gap,
+            min_row_gap - GAP_TOLERANCE if min_row_gap > leading + 2 * GAP_TOLERANCE else inf,
+            has_inner_rules=any(map(self.find_rule, inner_indexes)),
+        )
+
+    def split_between(self, keys: list[LineRange], extent: LineRange) -> list[int]:
         alignment: Alignment = "top"
-        if start < keys[0].start:
-            alignment = "middle" if end > keys[-1].end else "bottom"
-        edges = [start]
+        if extent.start < keys[0].start:
+            alignment = "middle" if extent.end > keys[-1].end else "bottom"
+        edges = [extent.start]
         for key, next_key in pairwise(keys):
             edges.append(self.choose_gap(edges[-1], key, next_key, alignment))
-        return [LineRange(*pair) for pair in pairwise([*edges, end])]
+        return edges[1:]
+
+    def split_rows(self, keys: list[LineRange]) -> list[LineRange]:
+        """Split between the keys once to measure the table's spacing, and again with it."""
+        if len(keys) > 1:
+            self.spacing = self.measure_spacing(
+                keys, self.split_between(keys, self.find_extent(keys))
+            )
+        extent = self.find_extent(keys)
+        edges = [extent.start, *self.split_between(keys, extent), extent.end]
+        return [LineRange(*pair) for pair in pairwise(edges)]

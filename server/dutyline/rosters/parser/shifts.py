@@ -52,6 +52,8 @@ class DayValues:
     break_location: str = ""
     reasons: list[ReviewReason] = field(default_factory=list)
     source_text: str = ""
+    # The whole text of a grid cell, which a duty table may define whatever its form.
+    cell_text: str = ""
 
     def flag(self, field: ReviewField, problem: ReviewProblem, printed_text: str = "") -> None:
         printed_text = " ".join(printed_text.split())
@@ -158,6 +160,8 @@ def create_breaks(
 def resolve_shift(values: DayValues) -> Shift:
     """Return the times that are certain, and add a reason to `values` for each that is not."""
     if not values.spans:
+        if values.routes and not values.reasons and values.day_code != SPARE:
+            values.flag("sign_on", "missing")
         return Shift(None, None, [])
     if values.day_code not in (None, SPARE):
         values.flag("day", "conflicting", values.source_text)

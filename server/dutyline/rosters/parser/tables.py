@@ -1,33 +1,39 @@
 """Reads each page's tables as rows of cells, and keeps the text around them as captions."""
 
 from dataclasses import dataclass, field
+from functools import cached_property
 from itertools import pairwise
 
-from dutyline.rosters.parser.captions import LINE_HEADING_PATTERN, is_caption
+from dutyline.rosters.parser.captions import LINE_HEADING_PATTERN, is_caption, is_table_heading
 from dutyline.rosters.parser.cells import Cell, create_row_cells, merge_vertically, split_line
+from dutyline.rosters.parser.codes import ROUTE_LABEL, parse_day_code
 from dutyline.rosters.parser.columns import (
-    add_untitled_label_column,
     find_boundaries,
     fit_continued_columns,
 )
 from dutyline.rosters.parser.headers import find_headers
+from dutyline.rosters.parser.inference import infer_roles
 from dutyline.rosters.parser.lines import TextLine
 from dutyline.rosters.parser.pages import Page
-from dutyline.rosters.parser.roles import Column, Role
+from dutyline.rosters.parser.roles import Column, Role, has_day_columns
 from dutyline.rosters.parser.rows import (
     BodyLine,
     LineRange,
     RowSplitter,
+    Spacing,
     find_key_column,
     find_keys,
     has_times,
 )
+from dutyline.rosters.parser.untitled_columns import add_untitled_columns
+
+SAMPLE_LINE_COUNT = 60
 
 
 @dataclass
 class Row:
     cells: list[Cell]
-    # The text on the same page between the previous row and this one.
+    # The text between the previous row and this one.
     captions: list[str]
     is_first_on_page: bool
     # False for values with no key beside them, as when a page break divides a row.
@@ -42,6 +48,10 @@ class Table:
     document_index: int
     rows: list[Row] = field(default_factory=list)
 
+    @cached_property
+    def is_grid(self) -> bool:
+        return has_day_columns(self.columns)
+
 
 @dataclass
 class TableReader:
@@ -51,14 +61,18 @@ class TableReader:
     # The positions of the last table's columns on the page that was read last.
     columns: list[Column] = field(default_factory=list)
     boundaries: list[float] = field(default_factory=list)
+    header_edges: list[tuple[str, int]] = field(default_factory=list)
+    spacing: Spacing = field(default_factory=Spacing)
     pending_captions: list[str] = field(default_factory=list)
     page_has_rows: bool = False
 
     def read_page(self, page: Page) -> None:
-        self.pending_captions, self.page_has_rows = [], False
+        # A page break may separate a heading from its table.
+        self.pending_captions = list(filter(is_table_heading, self.pending_captions))
+        self.page_has_rows = False
         if page.is_first:
             self.document_index += 1
-            self.columns = []
+            self.columns, self.header_edges, self.pending_captions = [], [], []
         headers = find_headers(page.lines)
         starts = [header.start_index for header in headers] + [len(page.lines)]
         self.continue_table(page, page.lines[: starts[0]])
@@ -66,12 +80,24 @@ class TableReader:
             self.start_table(page, header.columns, page.lines[header.end_index : end_index])
 
     def start_table(self, page: Page, columns: list[Column], lines: list[TextLine]) -> None:
+        if self.header_edges == get_edges(columns):
+            self.tables.append(Table(self.columns, self.document_index))
+            self.continue_table(page, lines)
+            return
+        self.header_edges, self.spacing = get_edges(columns), Spacing()
         body = [line for line in lines if not is_caption(line, columns)]
         dense_lines = get_dense_lines(body)
-        self.columns = add_untitled_label_column(columns, body)
+        self.columns = add_untitled_columns(columns, dense_lines)
         self.boundaries = find_boundaries(self.columns, dense_lines, page.vertical_rules)
+        sample = dense_lines[:SAMPLE_LINE_COUNT]
+        infer_roles(
+            self.columns, [split_line(line, self.columns, self.boundaries) for line in sample]
+        )
         self.tables.append(Table(self.columns, self.document_index))
         self.read_body(page, lines, body)
+        # A header with no rows yet, at the foot of a page, gives unreliable boundaries.
+        if not self.tables[-1].rows:
+            self.header_edges = []
 
     def continue_table(self, page: Page, lines: list[TextLine]) -> None:
         body = [line for line in lines if self.columns and not is_caption(line, self.columns)]
@@ -83,6 +109,8 @@ class TableReader:
 
     def read_body(self, page: Page, lines: list[TextLine], body: list[TextLine]) -> None:
         """Add the rows that `body` forms, and keep the rest of `lines` as captions."""
+        if body and len(body[-1].phrases) == 1 and LINE_HEADING_PATTERN.fullmatch(body[-1].text):
+            body = body[:-1]  # The next table's heading, such as "Week 2".
         body_lines = [split_line(line, self.columns, self.boundaries) for line in body]
         rows = self.read_rows(page, [line for line in body_lines if not self.is_heading(line)])
         rows_by_top = {row_lines[0].line.top: row for row_lines, row in rows}
@@ -122,6 +150,7 @@ class TableReader:
         splitter = RowSplitter(
             [line.line for line in lines],
             [rule for rule in page.horizontal_rules if rule.covers(key_x)],
+            self.spacing,
         )
         if key_index is None:
             edges = [index for index in range(1, len(lines)) if splitter.is_row_edge(index)]
@@ -129,6 +158,7 @@ class TableReader:
         else:
             keys = find_keys(lines, self.columns, key_index)
             ranges = splitter.split_rows(keys) if keys else []
+            self.spacing = splitter.spacing
 
         def create_row(row_lines: list[BodyLine], has_key: bool) -> tuple[list[BodyLine], Row]:
             cells = create_row_cells(row_lines, self.columns, self.boundaries, page.vertical_rules)
@@ -146,15 +176,19 @@ class TableReader:
         return rows
 
     def has_only_values(self, line: BodyLine) -> bool:
-        filled_roles = {
-            column.role
-            for column, words in zip(self.columns, line.words_by_column, strict=True)
-            if words
-        }
-        return has_times(line, self.columns) and not filled_roles & {Role.LINE, Role.DAY, Role.DATE}
+        filled = [index for index, words in enumerate(line.words_by_column) if words]
+        if any(self.columns[index].role in (Role.LINE, Role.DAY, Role.DATE) for index in filled):
+            return False
+        return has_times(line, self.columns) or any(
+            ROUTE_LABEL.match(text) or parse_day_code(text) for text in map(line.get_text, filled)
+        )
+
+
+def get_edges(columns: list[Column]) -> list[tuple[str, int]]:
+    return [(column.title, round(column.left)) for column in columns]
 
 
 def get_dense_lines(lines: list[TextLine]) -> list[TextLine]:
-    """Leave out the lines with one phrase above and below the table, such as a short footer."""
-    indexes = [index for index, line in enumerate(lines) if len(line.phrases) > 1]
+    """Leave out the sparse lines above and below the table, such as a short footer."""
+    indexes = [index for index, line in enumerate(lines) if len(line.phrases) > 2]
     return lines[indexes[0] : indexes[-1] + 1] if indexes else lines

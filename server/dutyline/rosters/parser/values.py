@@ -111,6 +111,8 @@ def get_effective_role(role: Role, text: str) -> Role:
 def read_day(cells: list[RoleCell], has_unlabelled_routes: bool = False) -> DayValues:
     """Read the value columns. The others, which may name drivers, never reach the result."""
     values = DayValues()
+    if len(cells) == 1 and not cells[0][1].struck_text:
+        values.cell_text = " ".join(cells[0][1].text.split())
     texts = [
         (get_effective_role(role, cell.text), "" if is_placeholder(cell.text) else cell.text)
         for role, cell in cells

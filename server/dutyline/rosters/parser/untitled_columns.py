@@ -1,0 +1,54 @@
+"""Adds the leading columns that have no title: line labels, drivers' names and value labels."""
+
+from operator import attrgetter
+
+from dutyline.rosters.parser.captions import LINE_HEADING_PATTERN
+from dutyline.rosters.parser.columns import get_text_intervals
+from dutyline.rosters.parser.dates import parse_day_name
+from dutyline.rosters.parser.geometry import merge_intervals
+from dutyline.rosters.parser.inference import is_mostly
+from dutyline.rosters.parser.lines import TextLine
+from dutyline.rosters.parser.roles import Column, Role, is_header_phrase
+from dutyline.rosters.parser.times import CLOCK_TIME_PATTERN, TIME_RANGE_PATTERN
+
+
+def find_untitled_role(column: Column, lines: list[TextLine]) -> Role | None:
+    texts = [
+        phrase.text
+        for line in lines
+        for phrase in line.phrases
+        if phrase.overlaps_horizontally(column)
+    ]
+    # The first day's own values may be aligned differently from its title.
+    if any(TIME_RANGE_PATTERN.search(text) or CLOCK_TIME_PATTERN.search(text) for text in texts):
+        return None
+    if is_mostly(texts, parse_day_name) or not is_mostly(texts, bool):
+        return None
+    if is_mostly(texts, is_header_phrase) and not is_mostly(texts, LINE_HEADING_PATTERN.match):
+        return Role.VALUE_LABEL
+    is_text = is_mostly(texts, lambda text: len(text) > 2 and not any(map(str.isdigit, text)))
+    return Role.NAME if is_text else Role.LINE
+
+
+def add_untitled_columns(columns: list[Column], lines: list[TextLine]) -> list[Column]:
+    """Add a column for each stack of text that lies before the first day and under no title."""
+    first_day = next(
+        (column for column in columns if column.day_number is not None or column.role is Role.DAY),
+        None,
+    )
+    if first_day is None:
+        return columns
+    stacks = [
+        Column(left, right, first_day.top, first_day.bottom, "")
+        for left, right in merge_intervals(get_text_intervals(lines))
+    ]
+    leading_stacks = [stack for stack in stacks if stack.right < first_day.left]
+    leading_count = columns.index(first_day)
+    added: list[Column] = []
+    for stack in leading_stacks if len(leading_stacks) > leading_count else []:
+        stack.role = find_untitled_role(stack, lines) or first_day.role
+        is_new_role = all(column.role is not stack.role for column in columns + added)
+        is_label_position = stack.role is not Role.LINE or stack.right < columns[0].left
+        if is_new_role and is_label_position and not any(map(stack.overlaps_horizontally, columns)):
+            added.append(stack)
+    return sorted(columns + added, key=attrgetter("left"))

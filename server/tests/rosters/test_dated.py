@@ -1,0 +1,73 @@
+from datetime import date
+
+import pytest
+
+from tests.rosters.tables import create_section, get_reasons, parse_sections, parse_table
+
+
+def parse_dates(*texts, heading=None):
+    rows = [f"{text}|05:30|13:30" for text in texts]
+    return parse_sections(create_section("Date|Start|Finish", *rows, heading=heading)).rows
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        *["03/02/2027", "3/2/27", "2027-02-03", "03.02.2027", "03-Feb-27", "3 February 2027"],
+        *["Wed 3rd Feb", "Wednesday, 3 February 2027", "Feb 3, 2027", "3/2 Wed", "03Feb27"],
+    ],
+)
+def test_date_spelling(text):
+    row = parse_dates(text)[0]
+
+    assert (row.date, row.needs_review) == (date(2027, 2, 3), False)
+
+
+def test_dates_without_a_year_cross_new_year():
+    rows = parse_dates("31 Dec", "1 Jan")
+
+    assert [row.date for row in rows] == [date(2026, 12, 31), date(2027, 1, 1)]
+
+
+def test_weekday_that_contradicts_its_date_is_flagged():
+    assert get_reasons(parse_dates("Mon 03/02/2027")[0]) == [("day", "conflicting", "3/2/2027")]
+
+
+def test_impossible_date_is_flagged():
+    row = parse_dates("27/02/2027", "31/02/2027")[1]
+
+    assert get_reasons(row) == [("day", "impossible", "31/2/2027")]
+
+
+def test_month_first_dates_are_all_flagged():
+    rows = parse_dates("02/01/2027", "02/02/2027", "02/03/2027")
+
+    assert [row.needs_review for row in rows] == [True, True, True]
+
+
+def test_line_column_does_not_make_a_personal_roster_rotate():
+    result = parse_table("Line|Date|On|Off", "4|07/02/2027|0530|1330", "5|08/02/2027|0600|1400")
+
+    assert result.kind == "dated"
+
+
+@pytest.mark.parametrize("week", ["Week starting|01/02/2027", "Week ending|07/02/2027"])
+def test_calendar_with_a_row_for_each_week(week):
+    title, week_date = week.split("|")
+
+    result = parse_table(f"{title}|Mon|Tue|Wed|Thu|Fri|Sat|Sun", week_date + "|0530-1330" * 7)
+
+    assert [row.date.day for row in result.rows] == [1, 2, 3, 4, 5, 6, 7]
+
+
+def test_calendar_with_dates_as_titles():
+    sections = [
+        create_section(
+            "|".join(f"{first + day} Feb" for day in range(7)), "0530-1330|RDO" + "|X" * 5
+        )
+        for first in (1, 8)
+    ]
+
+    result = parse_sections(*sections)
+
+    assert [row.date.day for row in result.rows if row.sign_on] == [1, 8]
