@@ -52,7 +52,7 @@ export function describeSwapStatus(swap) {
         ? `${getDriverName(swap, 'taker')} will take your shift if you work theirs.`
         : `Waiting for ${offerer} to agree to the trade.`;
     case 'pending':
-      return 'Waiting for the depot admin. Rosters don’t change until it’s approved.';
+      return 'Rosters don’t change until the depot admin approves.';
     case 'approved':
       return 'Both rosters have been updated.';
     case 'declined':

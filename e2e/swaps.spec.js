@@ -70,7 +70,7 @@ test('acceptance 11: an approved swap moves the shift to the taker', async ({
   await expect(getButton(takerPage, /^Wed .*07:00 – 15:00.*\$320\.00$/)).toBeVisible();
   await returnToNextWeek(offererPage);
   await expect(getVisibleText(offererPage, 'Swapped out · 07:00 – 15:00')).toBeVisible();
-  await expect(getButton(offererPage, /^Week total: \$0\.00/)).toBeVisible();
+  await expect(offererPage.getByLabel(/^Week total: \$0\.00/)).toBeVisible();
   await expect
     .poll(async () => (await listMail(services, taker.email)).at(-1).text)
     .toContain('You now work Wed');
@@ -118,5 +118,5 @@ test('an edit made offline does not bring back a swapped-out shift', async ({
 
   await expect(getVisibleText(offererPage, /Another driver works this shift now/)).toBeVisible();
   await pressButton(offererPage, 'Back');
-  await expect(getButton(offererPage, /^Week total: \$0\.00/)).toBeVisible();
+  await expect(offererPage.getByLabel(/^Week total: \$0\.00/)).toBeVisible();
 });

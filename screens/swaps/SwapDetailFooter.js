@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { OfferButtons } from './OfferButtons';
 import { SwapActionButtons } from './SwapActionButtons';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { isEntrySwappable } from '../../domain/swapFit';
 import { listSwapActions } from '../../domain/swapStatus';
@@ -45,8 +46,9 @@ function OfferAgainButton({ shiftId }) {
   const now = useNow();
   const entry = useShiftEntry({ shiftId }).data;
   const summary = useSwapSummary().data;
-  if (!isEntrySwappable(entry, now) || !summary || summary.given_shift_ids.includes(shiftId)) {
-    return null;
+  if (!isEntrySwappable(entry, now) || !summary) return null;
+  if (summary.given_shift_ids.includes(shiftId)) {
+    return <Banner message="This shift has a newer offer or swap, listed under Mine." />;
   }
   return (
     <Button

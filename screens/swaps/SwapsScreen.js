@@ -72,7 +72,7 @@ export function SwapsScreen() {
             <EmptyState
               icon="swap-horizontal"
               title="Swaps are off for now"
-              message="Every swap needs a depot admin to approve it."
+              message="A depot admin has to approve each swap."
             />
           ) : (
             <EmptyState icon="swap-horizontal" title={emptyTitle} message={emptyMessage}>

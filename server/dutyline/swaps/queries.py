@@ -13,8 +13,9 @@ from dutyline.swaps.guards import SwapNotFoundError, get_current_status
 from dutyline.swaps.models import Swap
 from dutyline.swaps.schemas import SwapResponse, SwapSummary
 
-Offerer = aliased(User)
-Taker = aliased(User)
+# A page resolves its columns by name, so the aliases need distinct ones.
+Offerer = aliased(User, name="offerer")
+Taker = aliased(User, name="taker")
 
 # Undecided swaps expire in the future, so in descending order they precede closed ones.
 ACTIVITY_TIME = func.coalesce(Swap.closed_at, Swap.expires_at)

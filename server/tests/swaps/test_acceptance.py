@@ -7,6 +7,7 @@ async def test_accept_sends_the_swap_to_the_admin(approver, pending_swap):
     [swap] = await approver.list_swaps("pending")
 
     assert swap["id"] == pending_swap["id"]
+    assert swap["offerer_member"] == {"name": "Test Offerer", "employee_id": "E1234"}
     assert swap["taker_member"] == {"name": "Sample Taker", "employee_id": "E1234"}
 
 
