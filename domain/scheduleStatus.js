@@ -47,3 +47,8 @@ export function getShiftStatus({ shifts, now, timeZone }) {
 /** Returns whether `day` has no roster, shift or leave. */
 export const isDayBlank = (day) =>
   !day.roster && !day.leave && day.entries.length === 0 && day.inactiveShifts.length === 0;
+
+/** Returns whether `entry` works during a holiday on its own `day`. Some start in the evening. */
+export const isHolidayShift = (entry, day) =>
+  day.holidays.length > 0 &&
+  entry.pay.segments.some(({ category }) => category === 'public_holiday');

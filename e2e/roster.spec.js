@@ -5,15 +5,21 @@ import { buildSampleRoster } from '../test/sampleRoster';
 
 const getWeekTotal = (page) => page.getByLabel(/^Week total/);
 
+async function swipeLeft(page) {
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await dispatchTouch('touchStart', [{ x: 340, y: 420 }]);
+  for (let x = 320; x >= 80; x -= 20) await dispatchTouch('touchMove', [{ x, y: 420 }]);
+  await dispatchTouch('touchEnd', []);
+}
+
 test('swiping changes the week, and Today returns', async ({ createDriver, openPhone }) => {
   const user = await createDriver({ records: { roster_pattern: [buildSampleRoster()] } });
-  const page = await openPhone({ user, now: '2027-01-25T04:12:00+11:00' });
+  const page = await openPhone({ user, now: '2027-01-25T04:12:00+11:00', hasTouch: true });
   await expect(getVisibleText(page, 'Line 4 of 4')).toBeVisible();
 
-  await page.mouse.move(340, 420);
-  await page.mouse.down();
-  await page.mouse.move(80, 420, { steps: 10 });
-  await page.mouse.up();
+  await swipeLeft(page);
   await expect(getVisibleText(page, 'Line 1 of 4')).toBeVisible();
 
   await pressButton(page, 'Today');
@@ -21,7 +27,8 @@ test('swiping changes the week, and Today returns', async ({ createDriver, openP
 });
 
 // Both nights run from Saturday 22:00 to Sunday 06:00 by the clock: 8 h at double time.
-const nightRoster = buildPattern([['00:30-06:30', null, null, null, null, '22:00-06:00', null]]);
+const buildNightRoster = () =>
+  buildPattern([['00:30-06:30', null, null, null, null, '22:00-06:00', null]]);
 const DAYLIGHT_SAVING_CHANGES = [
   {
     name: 'ends',
@@ -47,7 +54,7 @@ for (const timezoneId of ['Australia/Perth', 'Australia/Adelaide', 'UTC']) {
       createDriver,
       openPhone,
     }) => {
-      const user = await createDriver({ rates, records: { roster_pattern: [nightRoster] } });
+      const user = await createDriver({ rates, records: { roster_pattern: [buildNightRoster()] } });
 
       const page = await openPhone({ user, now, timezoneId });
 

@@ -11,8 +11,9 @@ import { buildDuty, buildPattern } from '../test/builders';
 
 const now = '2027-01-11T05:00:00+11:00';
 const DAY_SHIFT = '08:00-16:00';
-const weekdayRoster = buildPattern([[...Array(5).fill(DAY_SHIFT), null, null]]);
-const records = { roster_pattern: [weekdayRoster] };
+const buildRecords = () => ({
+  roster_pattern: [buildPattern([[...Array(5).fill(DAY_SHIFT), null, null]])],
+});
 
 const getEstimate = (page) => page.getByLabel(/^Estimate/).filter({ visible: true });
 const getWeekTotal = (page) => page.getByLabel(/^Week total/);
@@ -28,7 +29,7 @@ test('acceptance 3: a full-time Saturday from 10:00 to 14:00 is split at noon', 
   createDriver,
   openPhone,
 }) => {
-  const page = await openPhone({ user: await createDriver({ records }), now });
+  const page = await openPhone({ user: await createDriver({ records: buildRecords() }), now });
 
   await pressButton(page, 'Sat 16 Jan, Day off');
   await pressButton(page, /Work this day/);
@@ -61,7 +62,7 @@ test('acceptance 5: eight hours on 26 January in NSW are priced at 2.5', async (
   createDriver,
   openPhone,
 }) => {
-  const user = await createDriver({ rates: { holiday_state: 'NSW' }, records });
+  const user = await createDriver({ rates: { holiday_state: 'NSW' }, records: buildRecords() });
   const page = await openPhone({ user, now: '2027-01-25T05:00:00+11:00' });
 
   await pressButton(page, /^Tue 26 Jan, 08:00 – 16:00/);
@@ -74,7 +75,7 @@ test('acceptance 6: 60 minutes of overtime at 1.5 raise the week by $45.00', asy
   createDriver,
   openPhone,
 }) => {
-  const page = await openPhone({ user: await createDriver({ records }), now });
+  const page = await openPhone({ user: await createDriver({ records: buildRecords() }), now });
   await expect(getWeekTotal(page)).toContainText('$1,200.00');
 
   await pressButton(page, /^Mon 11 Jan, 08:00/);
@@ -86,7 +87,7 @@ test('acceptance 6: 60 minutes of overtime at 1.5 raise the week by $45.00', asy
 
   await expect(getWeekTotal(page)).toContainText('$1,245.00');
   await openTab(page, 'Pay');
-  await expect(getVisibleText(page, /^\$45\.00$/).first()).toBeVisible();
+  await expect(page.getByLabel('Overtime, 1 h, $45.00')).toBeVisible();
   await expect(getVisibleText(page, '$1,245.00').last()).toBeVisible();
 });
 
@@ -119,7 +120,7 @@ test('a shift moved while offline is on its new date on a new phone', async ({
   createDriver,
   openPhone,
 }) => {
-  const user = await createDriver({ records });
+  const user = await createDriver({ records: buildRecords() });
   const oldPhone = await openPhone({ user, now });
   await pressButton(oldPhone, /^Fri 15 Jan, 08:00/);
   await oldPhone.context().setOffline(true);
@@ -140,7 +141,7 @@ test('leave that is undone and marked again reaches a new phone', async ({
   createDriver,
   openPhone,
 }) => {
-  const user = await createDriver({ records });
+  const user = await createDriver({ records: buildRecords() });
   const oldPhone = await openPhone({ user, now });
   async function markUnpaidLeave() {
     await pressButton(oldPhone, 'Thursday 14 January');

@@ -9,6 +9,7 @@ import { Column } from '../../components/Stack';
 import { SyncMark } from '../../components/SyncMark';
 import { formatDate, formatDuration, formatMoney, formatShiftTimes } from '../../domain/format';
 import { describeLeave } from '../../domain/leave';
+import { isHolidayShift } from '../../domain/scheduleStatus';
 import { INACTIVE_SHIFT_LABELS, describeFreeDay, joinDetails } from '../../domain/scheduleText';
 import { TOUCH_TARGET, radius, spacing } from '../../styles/theme';
 
@@ -25,7 +26,7 @@ export function DayCards({ day, links, warnedShiftIds = [], onOpenDay }) {
         <ShiftCard
           key={entry.shift.id}
           entry={entry}
-          isHoliday={holidays.length > 0}
+          isHoliday={isHolidayShift(entry, day)}
           isSpare={entry.shift.source === 'roster' && day.roster?.day_code === 'SPARE'}
           hasRestWarning={warnedShiftIds.includes(entry.shift.id)}
           onPress={() => links.openShift(entry.shift)}

@@ -3,16 +3,18 @@ import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useFeedback } from '../../context/FeedbackContext';
+import { isHolidayShift } from '../../domain/scheduleStatus';
 import { useUpdateShift } from '../../services/shifts.service';
 
 /** Asks what happens to a shift on a public holiday, when many depots run another timetable. */
-export function HolidayChoices({ entry: { shift, day }, onEdit }) {
+export function HolidayChoices({ entry, onEdit }) {
+  const { shift, day } = entry;
   const { showError } = useFeedback();
   const updateShift = useUpdateShift();
   const { markLeave } = useLeaveChanges();
   // Editing a shift, or taking it in a swap, answers the question too.
   const isSettled = shift.holiday_confirmed || shift.edited || shift.source === 'swap';
-  if (day.holidays.length === 0 || isSettled) return null;
+  if (!isHolidayShift(entry, day) || isSettled) return null;
 
   const confirmShift = () =>
     updateShift.mutate({ shift, changes: { holiday_confirmed: true } }, { onError: showError });

@@ -9,7 +9,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ReminderPermissionBanner } from '../../components/ReminderPermissionBanner';
-import { Column, Row } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { addDays, getDatePart } from '../../domain/calendar';
 import { formatDuration, formatTime } from '../../domain/format';
@@ -19,7 +19,7 @@ import { describeDutyNumber, describeRelativeDate, joinDetails } from '../../dom
 import { useNow } from '../../hooks/useNow';
 import { useSettings } from '../../services/profile.service';
 import { useSchedule } from '../../services/schedule.service';
-import { spacing } from '../../styles/theme';
+import { TOUCH_TARGET, spacing } from '../../styles/theme';
 
 const LOOKBACK_DAY_COUNT = 2;
 const LOOKAHEAD_DAY_COUNT = 8 * 7;
@@ -60,20 +60,22 @@ export const NextShiftCard = memo(function NextShiftCard() {
   const { status, today } = useShiftStatus();
   if (!status) return null;
 
-  const { shift, phase, checkKind } = status;
+  const { shift, checkKind } = status;
   const { caption, time } = describeStatus(status, today);
   const openCheck = () =>
     navigation.navigate('CheckForm', { shiftId: shift.id, date: shift.date, kind: checkKind });
   return (
     <Card variant="highlight" style={styles.card}>
-      <Row isWrapping>
-        <Touchable onPress={() => links.openShift(shift)} style={styles.summary}>
-          <Column gap="none" isFlexible>
-            <AppText variant="secondary" color="highlightText">
-              {joinDetails(caption, phase !== 'on_shift' && describeDutyNumber(shift))}
-            </AppText>
-            <AppText variant="figure">{formatTime(time)}</AppText>
-          </Column>
+      <AppText variant="secondary" color="highlightText">
+        {joinDetails(caption, describeDutyNumber(shift))}
+      </AppText>
+      <Row gap="xs" isWrapping>
+        <Touchable
+          aria-label={`${formatTime(time)}, open shift`}
+          onPress={() => links.openShift(shift)}
+          style={styles.time}
+        >
+          <AppText variant="figure">{formatTime(time)}</AppText>
           {!checkKind && <Icon name="chevron-forward" color="highlightText" />}
         </Touchable>
         {checkKind && (
@@ -96,7 +98,13 @@ export const NextShiftReminderBanner = memo(function NextShiftReminderBanner() {
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 0 },
-  summary: { flexGrow: 100, flexBasis: 120, flexDirection: 'row', alignItems: 'center' },
-  check: { flexGrow: 1, paddingHorizontal: spacing.md },
+  card: { gap: 2, paddingTop: spacing.sm },
+  time: {
+    flexGrow: 100,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  check: { flexGrow: 1 },
 });

@@ -39,7 +39,7 @@ export function RestSettingsScreen({ navigation }) {
       />
       <Section
         title="Standard hours for solo drivers"
-        footnote="A shift with no breaks entered is checked only against the 24 h limits."
+        footnote="A shift with no breaks entered is checked only against the last two limits."
       >
         <ListCard>
           {WORK_LIMITS.map(({ kind, windowMinutes, maxWorkMinutes }) => (

@@ -64,7 +64,7 @@ export function ShiftCard({ entry, isHoliday, isSpare, hasRestWarning, onPress }
       style={[styles.card, { borderLeftColor: colors[kind] }]}
     >
       <Row align="flex-start" gap="xs">
-        <Row isWrapping isFlexible style={styles.heading}>
+        <Row gap="none" isWrapping isFlexible style={styles.heading}>
           <AppText variant="heading">
             {formatShiftTimes(shift)}
             {doesCrossMidnight(shift) && <AppText variant="secondary"> +1</AppText>}
@@ -82,7 +82,7 @@ export function ShiftCard({ entry, isHoliday, isSpare, hasRestWarning, onPress }
       </Row>
       <NightSignOnNote shift={shift} />
       {details.length > 0 && (
-        <Row gap="md" isWrapping style={styles.details}>
+        <Row gap="none" isWrapping style={styles.details}>
           {details.map(({ icon, color, text }) => (
             <IconText key={icon} icon={icon} color={color} numberOfLines={2}>
               {text}
@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderLeftWidth: 4,
   },
-  heading: { rowGap: 0 },
-  details: { rowGap: 2 },
+  heading: { columnGap: spacing.sm },
+  details: { columnGap: spacing.md, rowGap: 2 },
 });

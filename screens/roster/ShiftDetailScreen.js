@@ -84,8 +84,8 @@ function WorkedShift({ entry, navigation, onEdit }) {
       <HolidayChoices entry={entry} onEdit={onEdit} />
       <PayBreakdown entry={entry} onOpenSheet={openSheet} />
       <HolidayCoverageNotice date={entry.shift.date} />
-      <RestWarnings shift={entry.shift} />
       <ShiftTiles shift={entry.shift} onOpenSheet={openSheet} />
+      <RestWarnings shift={entry.shift} />
       {sheet && (
         <OpenSheet
           entry={entry}

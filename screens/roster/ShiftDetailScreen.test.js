@@ -222,6 +222,14 @@ describe('allowances', () => {
 });
 
 describe('a shift on a public holiday', () => {
+  it('asks nothing when it ends before an evening holiday starts', async () => {
+    await renderShift({ date: '2027-12-24', rates: { holiday_state: 'QLD' } });
+
+    await findEstimate('$240.00');
+
+    expect(screen.queryByText('Working as rostered')).toBeNull();
+  });
+
   it('records “Working as rostered”', async () => {
     const { store } = await renderShift({ date: HOLIDAY });
 

@@ -62,7 +62,7 @@ export function ShiftSummaryCard({ entry }) {
             <Chip label={INACTIVE_SHIFT_LABELS[shift.status]} color="highlightText" />
           )}
         </Row>
-        <Row align="baseline" isWrapping style={styles.times}>
+        <Row gap="none" align="baseline" isWrapping style={styles.times}>
           <AppText variant="figure" style={!pay && styles.inactive}>
             {formatShiftTimes(shift)}
           </AppText>
@@ -96,6 +96,6 @@ export function ShiftSummaryCard({ entry }) {
 
 const styles = StyleSheet.create({
   duty: { flex: 1 },
-  times: { columnGap: spacing.sm, rowGap: 0 },
+  times: { columnGap: spacing.sm },
   inactive: { textDecorationLine: 'line-through' },
 });

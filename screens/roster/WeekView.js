@@ -41,6 +41,11 @@ export const WeekView = memo(function WeekView({ days, range, today, links, onOp
         ))}
       </View>
       <WeekTotal days={weekDays} />
+      {weekDays.some((day) => day.roster?.status === 'not_entered') && (
+        <AppText variant="secondary" color="warning">
+          The total leaves out the days that aren’t entered.
+        </AppText>
+      )}
       <RestWarningCard warnings={warnings} />
     </>
   );
