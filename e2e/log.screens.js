@@ -1,9 +1,16 @@
 import { createRecords } from '../dev/testAccounts.mjs';
 import { buildManualShift } from '../test/builders';
 import { buildCheck, buildIncident } from '../test/logBuilders';
-import { getButton, getVisibleText, openTab, pressButton } from './support/actions';
+import { getVisibleText, openTab, pressButton } from './support/actions';
 import { test } from './support/fixtures';
-import { addPhotos, fillCheck, fillIncident, openLogForm, uploadPhoto } from './support/log';
+import {
+  addPhotos,
+  createDepotUsers,
+  fillCheck,
+  fillIncident,
+  openLogForm,
+  uploadPhoto,
+} from './support/log';
 import { captureScreen } from './support/screenshots';
 import { relaunchApp } from './support/signIn';
 
@@ -30,8 +37,7 @@ test('a new driver’s log and forms', async ({ createDriver, openPhone }) => {
 });
 
 test('a driver’s checks and incidents', async ({ createDriver, openPhone }) => {
-  const admin = await createDriver({ isAdmin: true, name: 'Sample Admin' });
-  const driver = await createDriver({ depotId: admin.depotId });
+  const { admin, driver } = await createDepotUsers(createDriver);
   const shift = buildManualShift('2027-01-22', '05:12-13:40', { routes: '431' });
   await createRecords(driver, {
     shift: [shift],
@@ -88,7 +94,6 @@ test('a driver’s checks and incidents', async ({ createDriver, openPhone }) =>
   await openLogForm(page, 'Bus check');
   await fillCheck(page, { failedItems: ['mirrors'], note: 'Left mirror cracked, still usable' });
   await addPhotos(page, 2);
-  await getButton(page, 'Back').focus();
   await page.getByRole('tab', { name: 'Pre-trip' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'log-check-form');
 
@@ -98,6 +103,7 @@ test('a driver’s checks and incidents', async ({ createDriver, openPhone }) =>
   await fillIncident(page, { type: 'Passenger', photoCount: 6 });
   await captureScreen(page, 'log-incident-form');
   await pressButton(page, 'Save incident');
+  await getVisibleText(page, 'Incident saved.').waitFor();
   await getVisibleText(page, 'Incident saved.').waitFor({ state: 'hidden' });
   await captureScreen(page, 'log-incidents-offline');
   await pressButton(page, 'Continue');

@@ -1,3 +1,4 @@
+import { recoverFromEpochChange } from './epochRecovery';
 import { discardUpload, listUploads } from './outboxReview';
 import { createTestAccount } from '../test/account';
 import { buildIncident } from '../test/logBuilders';
@@ -9,11 +10,11 @@ const PHOTO_MISSING = { code: 'photo_missing', message: 'A photo is missing.' };
 function createServerState({ refusedPhotoId } = {}) {
   const state = { photoIds: new Set(), incidents: [], isPushReachable: true };
 
-  function applyMutation({ id, fields }) {
+  function applyMutation({ id, record_id, fields }) {
     if (!fields.photo_ids.every((photoId) => state.photoIds.has(photoId))) {
       return { id, status: 'refused', error: PHOTO_MISSING };
     }
-    state.incidents.push(fields);
+    state.incidents.push({ ...fields, id: record_id });
     return { id, status: 'applied' };
   }
 
@@ -26,7 +27,14 @@ function createServerState({ refusedPhotoId } = {}) {
     });
     server.onPost('/sync/push').reply(({ data }) => {
       if (!state.isPushReachable) return [503];
-      return [200, { results: JSON.parse(data).mutations.map(applyMutation), changes: [] }];
+      const results = JSON.parse(data).mutations.map(applyMutation);
+      const changes = state.incidents.map((record) => ({
+        record_type: 'incident',
+        record_id: record.id,
+        version: 1,
+        record,
+      }));
+      return [200, { results, changes }];
     });
   };
   return state;
@@ -77,6 +85,28 @@ it('sends an incident without a photo that the driver discarded', async () => {
   await discardRefusedUpload(account);
 
   expect(listSentPhotoIds(state)).toEqual([['second']]);
+});
+
+it('deletes the file of a photo that the driver discarded', async () => {
+  const { account, photoFiles } = await queueIncident(
+    createServerState({ refusedPhotoId: 'first' }),
+  );
+
+  await discardRefusedUpload(account);
+
+  expect([...photoFiles.files.keys()]).toEqual(['second']);
+});
+
+it('uploads an incident and its photos again after a backup is restored', async () => {
+  const state = createServerState();
+  const { account } = await queueIncident(state);
+  state.photoIds.clear();
+  state.incidents.length = 0;
+
+  await recoverFromEpochChange(account, { restored_version: 0, cursor: null });
+  await account.sync.synchronize();
+
+  expect(listSentPhotoIds(state)).toEqual([['first', 'second']]);
 });
 
 describe('after the server purged the photos of an incident that was never pushed', () => {

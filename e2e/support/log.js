@@ -81,3 +81,9 @@ export async function uploadPhoto(user, index) {
   form.append('file', new Blob([buffer], { type: mimeType }), name);
   return (await user.api.post('/photos', form)).data.id;
 }
+
+/** Resolves with the admin and a driver of a new depot. */
+export async function createDepotUsers(createDriver) {
+  const admin = await createDriver({ isAdmin: true, name: 'Sample Admin' });
+  return { admin, driver: await createDriver({ depotId: admin.depotId }) };
+}

@@ -64,6 +64,7 @@ export function CheckFormScreen({ route }) {
             label="Note"
             placeholder="Optional"
             multiline
+            isCompact
             maxLength={MAX_NOTE_LENGTH}
           />
         </>

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { CheckFormScreen } from './CheckFormScreen';
 import { CHECK_ITEM_LABELS, buildCheckForm } from '../../domain/checks';
@@ -24,11 +24,16 @@ async function renderForm({ camera, location: locationOverrides, ...options } = 
   return context;
 }
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+/** Does not wait for the handler's promise, which may be waiting for a confirmation. */
+async function press(name, role = 'button') {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(element);
+  });
+}
 
 async function fillForm() {
-  fireEvent.changeText(screen.getByLabelText('Fleet number'), 'mo 2847');
+  await fireEventAsync.changeText(screen.getByLabelText('Fleet number'), 'mo 2847');
   for (const label of Object.values(CHECK_ITEM_LABELS)) await press(`${label}: Pass`, 'radio');
 }
 
@@ -99,11 +104,33 @@ describe('submitting', () => {
     await fillForm();
     const button = screen.getByRole('button', { name: 'Submit check' });
 
-    fireEvent.press(button);
-    fireEvent.press(button);
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
 
     await screen.findByText('Check saved.');
     expect(await store.list('bus_check')).toHaveLength(1);
+  });
+
+  it('closes the form once the check is saved', async () => {
+    const { store, navigation } = await renderForm();
+    await fillForm();
+
+    await submitForm(store);
+
+    await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Home'));
+  });
+
+  it('stays open while the location is being found', async () => {
+    const requestPermission = () => new Promise(() => {});
+    await renderForm({ location: { requestPermission } });
+    await fillForm();
+    await press('Submit check');
+
+    await press('Back');
+
+    expect(await screen.findByText('Finding your location…')).toBeOnTheScreen();
   });
 
   it('stores and links the rostered shift that is about to start', async () => {

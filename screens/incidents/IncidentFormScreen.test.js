@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { IncidentFormScreen } from './IncidentFormScreen';
 import { buildManualShift } from '../../test/builders';
@@ -14,25 +14,25 @@ async function renderForm(options) {
   return context;
 }
 
-function fillForm(fields) {
-  fireEvent.press(screen.getByRole('radio', { name: 'Fare' }));
+async function fillForm(fields) {
+  await fireEventAsync.press(screen.getByRole('radio', { name: 'Fare' }));
   const allFields = { Description: 'The card reader is broken.', ...fields };
   for (const [label, text] of Object.entries(allFields)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
+    await fireEventAsync.changeText(screen.getByLabelText(label), text);
   }
 }
 
-const pressSave = () => fireEvent.press(screen.getByRole('button', { name: 'Save incident' }));
+const pressSave = () => fireEventAsync.press(screen.getByRole('button', { name: 'Save incident' }));
 
 async function saveForm(store) {
-  pressSave();
+  await pressSave();
   await screen.findByText('Incident saved.');
   return store.list('incident');
 }
 
 it('saves the typed time as an instant in the driver’s zone', async () => {
   const { store } = await renderForm({ rates: { holiday_state: 'WA' } });
-  fillForm({ Time: '530' });
+  await fillForm({ Time: '530' });
 
   expect(await saveForm(store)).toMatchObject([
     { type: 'fare', occurred_at: '2027-01-24T21:30:00.000Z', sync: 'local' },
@@ -46,9 +46,9 @@ it.each([
   [{ Time: '1000' }, 'This time hasn’t happened yet'],
 ])('refuses invalid input %#', async (fields, expected) => {
   await renderForm();
-  fillForm(fields);
+  await fillForm(fields);
 
-  pressSave();
+  await pressSave();
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
@@ -59,7 +59,7 @@ it('takes the date, route and bus from the shift that it was opened for', async 
     params: { shiftId: shift.id, date: shift.date },
     records: { shift: [shift], bus_check: [buildCheck({ shift_id: shift.id, bus_no: '3102' })] },
   });
-  fillForm({ Time: '11:00' });
+  await fillForm({ Time: '11:00' });
 
   expect(await saveForm(store)).toMatchObject([
     { shift_id: shift.id, occurred_at: '2027-01-22T00:00:00.000Z', route: '431', bus_no: '3102' },
@@ -70,9 +70,10 @@ it('replaces an incident that the server refused', async () => {
   const refusedIncident = buildIncident();
   const { store } = await renderForm({
     params: { refusedIncidentId: refusedIncident.id },
-    prepare: (account) => account.store.write((writer) => writer.create('incident', refusedIncident)),
+    prepare: (account) =>
+      account.store.write((writer) => writer.create('incident', refusedIncident)),
   });
-  fillForm();
+  await fillForm();
 
   expect(await saveForm(store)).toMatchObject([
     { description: 'The card reader is broken.', route: '431' },
@@ -81,10 +82,10 @@ it('replaces an incident that the server refused', async () => {
 
 it('keeps what was typed when saving fails', async () => {
   const { store } = await renderForm();
-  fillForm();
+  await fillForm();
   jest.spyOn(store, 'write').mockRejectedValue(new Error('Disk full'));
 
-  pressSave();
+  await pressSave();
 
   await screen.findByText('Something went wrong. Try again.');
   expect(screen.getByDisplayValue('The card reader is broken.')).toBeOnTheScreen();

@@ -64,27 +64,7 @@ export function LogScreen({ navigation }) {
     );
 
   return (
-    <Screen
-      title="Log"
-      isScrollable={false}
-      footer={
-        <Row isWrapping>
-          <Button
-            variant="outline"
-            icon="warning-outline"
-            label="Log incident"
-            onPress={openIncidentForm}
-            style={styles.action}
-          />
-          <Button
-            icon="clipboard-outline"
-            label="Bus check"
-            onPress={openCheckForm}
-            style={styles.action}
-          />
-        </Row>
-      }
-    >
+    <Screen title="Log" isScrollable={false}>
       <PagedList
         query={queries[listName]}
         renderItem={renderItem}
@@ -92,6 +72,21 @@ export function LogScreen({ navigation }) {
         emptyState={<EmptyState {...EMPTY_STATES[listName]} />}
         header={
           <Column>
+            <Row isWrapping>
+              <Button
+                icon="clipboard-outline"
+                label="Bus check"
+                onPress={openCheckForm}
+                style={styles.action}
+              />
+              <Button
+                variant="outline"
+                icon="warning-outline"
+                label="Log incident"
+                onPress={openIncidentForm}
+                style={styles.action}
+              />
+            </Row>
             <SegmentedControl options={LIST_OPTIONS} value={listName} onChange={setListName} />
             <DraftBanner draftKey={CHECK_DRAFT_KEY} noun="bus check" onOpen={openCheckForm} />
             <DraftBanner draftKey={INCIDENT_DRAFT_KEY} noun="incident" onOpen={openIncidentForm} />

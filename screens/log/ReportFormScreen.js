@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormDraft } from './useFormDraft';
@@ -26,6 +26,12 @@ import { MAX_PHOTO_COUNT } from '../../domain/photos';
 export function ReportFormScreen({ query, validationSchema, onSubmit, children, ...bodyProps }) {
   const navigation = useNavigation();
   const { showToast } = useFeedback();
+  const isFocused = useIsFocused();
+  const [isSaved, setIsSaved] = useState(false);
+  useEffect(() => {
+    if (isSaved && isFocused) navigation.goBack();
+  }, [isSaved, isFocused, navigation]);
+
   const form = query.data;
   if (!form) {
     return (
@@ -37,8 +43,7 @@ export function ReportFormScreen({ query, validationSchema, onSubmit, children, 
 
   async function handleSubmit(values) {
     showToast(await onSubmit(values));
-    // The driver may have gone back while the location was being found.
-    if (navigation.isFocused()) navigation.goBack();
+    setIsSaved(true);
   }
 
   return (
@@ -47,17 +52,17 @@ export function ReportFormScreen({ query, validationSchema, onSubmit, children, 
       validationSchema={validationSchema}
       onSubmit={handleSubmit}
     >
-      <ReportFormBody form={form} {...bodyProps}>
+      <ReportFormBody form={form} isSaved={isSaved} {...bodyProps}>
         {children(form)}
       </ReportFormBody>
     </Form>
   );
 }
 
-function ReportFormBody({ form, title, subject, footnote, getSubmitLabel, children }) {
+function ReportFormBody({ form, isSaved, title, subject, footnote, getSubmitLabel, children }) {
   const formik = useFormikContext();
   const formatInstant = useFormatInstant();
-  const confirmReset = useFormDraft(form);
+  const confirmReset = useFormDraft(form, isSaved);
   const [isRestored, setIsRestored] = useState(Boolean(form.draft));
 
   const { photos } = formik.values;
@@ -70,13 +75,13 @@ function ReportFormBody({ form, title, subject, footnote, getSubmitLabel, childr
   return (
     <Screen
       title={title}
-      footer={<SubmitButton label={getSubmitLabel(formik)} disabled={picker.isBusy} />}
+      footer={<SubmitButton label={getSubmitLabel(formik)} disabled={picker.isBusy || isSaved} />}
     >
       {isRestored && (
         <Banner
           color="accent"
           icon="time-outline"
-          message={`Carrying on from ${formatInstant(form.draft.saved_at)}`}
+          message={`Unfinished from ${formatInstant(form.draft.saved_at)}`}
           actionLabel="Start again"
           onAction={async () => setIsRestored(!(await confirmReset()))}
         />

@@ -12,7 +12,7 @@ import { discardDraft, saveDraft } from '../../services/reports.service';
  * Stores the form's values on every change, and asks before the screen closes with changes.
  * Returns a function that asks, empties the form and resolves with whether it did.
  */
-export function useFormDraft({ draftKey, blankValues }) {
+export function useFormDraft({ draftKey, blankValues }, isSaved) {
   const account = useAccount();
   const navigation = useNavigation();
   const { confirm, showError } = useFeedback();
@@ -22,7 +22,7 @@ export function useFormDraft({ draftKey, blankValues }) {
 
   const storeValues = useEffectEvent(() => {
     // Merely opening a draft must not renew its age, and a submitted form has no draft.
-    if (values === openedValues || isSubmitting) return;
+    if (values === openedValues || isSubmitting || isSaved) return;
     saveDraft(account, draftKey, hasChanges ? values : null).catch(showError);
   });
   useEffect(() => storeValues(), [values]);
@@ -33,8 +33,9 @@ export function useFormDraft({ draftKey, blankValues }) {
     return isConfirmed;
   }
 
-  usePreventRemove(hasChanges && !isSubmitting, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+  usePreventRemove(hasChanges && !isSaved, async ({ data }) => {
+    // Leaving during a submit would let the driver open the draft and submit it again.
+    if (!isSubmitting && (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return async () => {

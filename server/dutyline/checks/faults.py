@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, func, select, update
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from dutyline.accounts.authentication import RequestContext
 from dutyline.checks.models import BusCheck, Fault
@@ -25,7 +25,7 @@ def pick_latest(
 ) -> ColumnElement[Any]:
     """Aggregate to the value of `column` in the group's row with the latest `instant`."""
     ordered_column = aggregate_order_by(column, instant.desc().nulls_last(), Fault.id)
-    latest_value: ColumnElement[Any] = array_agg(ordered_column)[1]
+    latest_value: ColumnElement[Any] = func.array_agg(ordered_column)[1]
     return latest_value
 
 

@@ -7,7 +7,7 @@ from dutyline.depots.models import Depot
 
 EARTH_RADIUS_METRES = 6_371_000
 
-Degrees = ColumnElement[float] | float
+Degrees = ColumnElement[float | None] | float
 
 
 def build_haversine_distance(lat: Degrees, lng: Degrees, depot: Depot) -> ColumnElement[int]:

@@ -58,7 +58,9 @@ class Report(UserRecord):
 
 
 class ReportFields(Schema):
-    depot_id: UUID | None = Field(default=None, description="The depot that it was made at.")
+    depot_id: UUID | None = Field(
+        default=None, description="Where it was made. If omitted, the driver's depot."
+    )
     shift_id: UUID | None = None
     photo_ids: PhotoIds = []
     created_at: Instant
@@ -86,7 +88,7 @@ class ReportService(RecordService[ReportT]):
     ) -> ReportT:
         """Validate `fields`, claim the photos and return a row that is not yet in the session."""
         values = self.validate_fields(fields)
-        is_current_depot = values["depot_id"] in (None, context.depot_id)
+        is_current_depot = "depot_id" not in fields or values["depot_id"] == context.depot_id
         values["depot_id"] = context.depot_id if is_current_depot else None
         await claim_photos(
             context,

@@ -106,6 +106,12 @@ async def test_clean_check_notifies_nobody(client, driver, admin):
     assert await list_items(client, admin, "/notifications") == []
 
 
+async def test_check_made_outside_any_depot_reaches_no_admin(client, driver, admin):
+    await create_check(client, driver, depot_id=None)
+
+    assert await list_items(client, admin, "/admin/checks") == []
+
+
 async def test_check_made_at_another_depot_reaches_no_admin(client, driver, admin):
     other_depot = await create_depot()
     other_admin = await create_signed_in_user(other_depot, role="admin")
