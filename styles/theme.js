@@ -23,6 +23,7 @@ export const colors = {
   day: '#81C784',
   late: '#B39DDB',
   broken: '#FF8A65',
+  mapLand: '#12171D',
   backdrop: 'rgba(0, 0, 0, 0.72)',
 };
 

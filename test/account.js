@@ -2,6 +2,7 @@ import MockAdapter from 'axios-mock-adapter';
 
 import { USER_ID, buildProfile, buildRateTable } from './builders';
 import { createCoreDevice } from './coreDevice';
+import { mapPage } from './mapPage';
 import { fakes } from '../dev/fakes';
 import { getRuntime } from '../services/runtime';
 
@@ -30,7 +31,7 @@ export function setCurrentTime(instant) {
  * any other request fails as if the phone were offline.
  */
 export async function createTestRuntime({ device: overrides, mockServer } = {}) {
-  const device = { ...fakes, ...createCoreDevice(), ...overrides };
+  const device = { ...fakes, ...createCoreDevice(), mapPage, ...overrides };
   const runtime = await getRuntime({ device, apiUrl: API_URL });
   runtimes.push(runtime);
   const server = new MockAdapter(runtime.api);
