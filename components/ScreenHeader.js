@@ -2,7 +2,9 @@ import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useUploads } from '../services/uploads.service';
 import { spacing } from '../styles/theme';
 
 /** A tab's header has the menu button, and any other has the back button. */
@@ -16,13 +18,25 @@ export function ScreenHeader({ title, actions }) {
         {title}
       </AppText>
       {actions}
-      {isTab && (
-        <IconButton
-          icon="menu"
-          label="Menu"
-          size={28}
-          onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-        />
+      {isTab && <MenuButton />}
+    </View>
+  );
+}
+
+function MenuButton() {
+  const navigation = useNavigation();
+  const hasRefusedUpload = useUploads().data?.refused.length > 0;
+  return (
+    <View>
+      <IconButton
+        icon="menu"
+        label="Menu"
+        accessibilityHint={hasRefusedUpload ? 'An upload needs attention' : undefined}
+        size={28}
+        onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+      />
+      {hasRefusedUpload && (
+        <Icon name="alert-circle" size={18} color="error" style={styles.badge} />
       )}
     </View>
   );
@@ -37,4 +51,5 @@ const styles = StyleSheet.create({
   },
   tabHeader: { paddingLeft: spacing.lg },
   title: { flex: 1 },
+  badge: { position: 'absolute', top: spacing.xs, right: 0, pointerEvents: 'none' },
 });

@@ -8,7 +8,17 @@ import { FieldFrame, fieldStyles } from './FieldFrame';
 import { useFormField } from './useFormField';
 
 /** A labelled text input that is not bound to a form. Other props go to `TextInput`. */
-export function TextBox({ label, prefix, suffix, error, hint, style, onBlur, ...props }) {
+export function TextBox({
+  label,
+  prefix,
+  suffix,
+  error,
+  hint,
+  isCompact,
+  style,
+  onBlur,
+  ...props
+}) {
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -30,7 +40,7 @@ export function TextBox({ label, prefix, suffix, error, hint, style, onBlur, ...
             keyboardAppearance="dark"
             placeholderTextColor={colors.placeholder}
             selectionColor={colors.accent}
-            style={[styles.input, props.multiline && styles.multiline]}
+            style={[styles.input, props.multiline && !isCompact && styles.multiline]}
             onFocus={() => setIsFocused(true)}
             onBlur={() => {
               setIsFocused(false);
