@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { UnenteredDaysNotice } from './UnenteredDaysNotice';
 import { FinancialYearRow } from './summary/FinancialYearRow';
 import { GrossCard } from './summary/GrossCard';
 import { PayChart } from './summary/PayChart';
@@ -66,16 +67,19 @@ export function PayScreen({ navigation }) {
             onStep={stepPeriod}
             onTitlePress={() => setSelectedDate(null)}
           />
-          <QueryState query={scheduleQuery}>{(days) => <GrossCard days={days} />}</QueryState>
+          <QueryState query={scheduleQuery}>
+            {(days) => <GrossCard days={days} unit={unit} />}
+          </QueryState>
         </Column>
       </SwipeArea>
+      <UnenteredDaysNotice days={scheduleQuery.data ?? []} />
       <HolidayCoverageNotice date={range.to} />
       <PayChart cycle={cycle} date={date} today={today} onSelect={setSelectedDate} />
       <ListCard>
         <PayslipRow date={range.from} today={today} />
         <FinancialYearRow />
       </ListCard>
-      {scheduleQuery.data && <PeriodDetails days={scheduleQuery.data} range={range} unit={unit} />}
+      {scheduleQuery.data && <PeriodDetails days={scheduleQuery.data} range={range} />}
       <ListCard>
         <ListRow
           icon="cash-outline"

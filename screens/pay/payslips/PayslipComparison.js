@@ -1,12 +1,14 @@
+import { StyleSheet } from 'react-native';
+
 import { PossibleCauses } from './PossibleCauses';
 import { AppText } from '../../../components/AppText';
 import { Card, ListCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Column, Row } from '../../../components/Stack';
 import { formatDuration, formatMoney } from '../../../domain/format';
 import { formatPayslipGap, isWithinRounding } from '../../../domain/payslips';
+import { spacing } from '../../../styles/theme';
 
 const LINE_LABELS = {
   hours: 'Hours paid',
@@ -53,17 +55,24 @@ export function PayslipComparison({ gapCents, lines, causes }) {
 
 function ComparisonRow({ line: { name, payslip, estimate, difference } }) {
   const format = name === 'hours' ? formatDuration : formatMoney;
+  const direction = difference < 0 ? 'less' : 'more';
   return (
-    <ListRow
-      title={LINE_LABELS[name]}
-      subtitle={`Payslip ${format(payslip)}\nEstimate ${format(estimate)}`}
-      accessory={
+    <Column gap="none" accessible style={styles.row}>
+      <Row justify="space-between">
+        <AppText>{LINE_LABELS[name]}</AppText>
         <AppText variant="strong" align="right" color={difference === 0 ? 'success' : 'warning'}>
-          {difference === 0
-            ? 'Same'
-            : `${format(Math.abs(difference))} ${difference < 0 ? 'less' : 'more'}`}
+          {difference === 0 ? 'Same' : `${format(Math.abs(difference))} ${direction}`}
         </AppText>
-      }
-    />
+      </Row>
+      <Row gap="none" isWrapping style={styles.figures}>
+        <AppText variant="secondary">Payslip {format(payslip)}</AppText>
+        <AppText variant="secondary">Estimate {format(estimate)}</AppText>
+      </Row>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm },
+  figures: { columnGap: spacing.lg },
+});

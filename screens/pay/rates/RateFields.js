@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Section } from '../../../components/Section';
 import { Row } from '../../../components/Stack';
 import { ChoiceField, toOptions } from '../../../components/form/ChoiceField';
+import { StateField } from '../../../components/form/DropdownField';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { TextField } from '../../../components/form/TextField';
 import { TimeField } from '../../../components/form/TimeField';
-import { STATE_NAMES } from '../../../constants/states';
 import { RATE_GROUP_LABELS, listApplicableFields } from '../../../domain/rateFields';
 import { EMPLOYMENT_LABELS } from '../../../domain/rates';
 
-const STATE_OPTIONS = Object.keys(STATE_NAMES).map((state) => ({ value: state, label: state }));
 const HALF_WIDTH_TYPES = ['multiplier', 'percentage', 'time'];
 
 const NUMBER_FIELD_PROPS = {
@@ -52,7 +51,7 @@ function RateField({ field: { name, label, type }, autoFocus }) {
     case 'employment':
       return <ChoiceField name={name} label={label} options={toOptions(EMPLOYMENT_LABELS)} />;
     case 'state':
-      return <ChoiceField name={name} label={label} options={STATE_OPTIONS} />;
+      return <StateField name={name} label={label} />;
     case 'switch':
       return <SwitchField name={name} label={label} />;
     case 'time':

@@ -16,7 +16,7 @@ import {
   listApplicableFields,
 } from '../../../domain/rateFields';
 import { findBaseRateSource } from '../../../domain/rateHistory';
-import { EMPLOYMENT_LABELS, findRateTable } from '../../../domain/rates';
+import { findRateTable } from '../../../domain/rates';
 import { useToday } from '../../../hooks/useNow';
 import { useSettings } from '../../../services/profile.service';
 
@@ -39,7 +39,7 @@ export function RatesScreen({ navigation }) {
     );
   }
 
-  const listedFields = listApplicableFields(rateTable).filter(({ group }) => group !== 'base');
+  const listedFields = listApplicableFields(rateTable).filter(({ type }) => type !== 'hourly_rate');
   return (
     <Screen
       title="Rates"
@@ -52,9 +52,6 @@ export function RatesScreen({ navigation }) {
               Base hourly rate
             </AppText>
             <AppText variant="figure">{formatRate(rateTable.base_rate_millicents)}</AppText>
-            <AppText variant="secondary" color="highlightText">
-              {EMPLOYMENT_LABELS[rateTable.employment]} · {rateTable.holiday_state} holidays
-            </AppText>
           </Column>
           <Button
             variant="outline"

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EarnedTiles } from './EarnedTiles';
+import { EmptyPeriod } from './EmptyPeriod';
 import { PayItemList, getPayItemRoute } from './PayItemList';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -15,7 +16,6 @@ import { formatDuration, formatMoney } from '../../../domain/format';
 import { listPayItems } from '../../../domain/payItems';
 import { sumSchedule } from '../../../domain/schedule';
 import { TOUCH_TARGET, colors, radius, spacing } from '../../../styles/theme';
-import { UnenteredDaysNotice } from '../UnenteredDaysNotice';
 
 // `field` and `minutesField` name values of both `sumSchedule` and a pay item.
 const PARTS = [
@@ -42,7 +42,7 @@ const LEAVE_PART = {
 };
 
 /** The gross estimate of `days` and its parts. A part opens the shifts behind it. */
-export function GrossCard({ days }) {
+export function GrossCard({ days, unit }) {
   const navigation = useNavigation();
   const [openPart, setOpenPart] = useState(null);
   const totals = sumSchedule(days);
@@ -54,6 +54,7 @@ export function GrossCard({ days }) {
     navigation.navigate(...getPayItemRoute(item));
   }
 
+  if (items.length === 0) return <EmptyPeriod unit={unit} />;
   return (
     <Column>
       <Card variant="highlight" style={styles.card}>
@@ -83,7 +84,6 @@ export function GrossCard({ days }) {
           ))}
         </View>
       </Card>
-      <UnenteredDaysNotice days={days} />
       <EarnedTiles items={items} />
       {openPart && (
         <Sheet title={openPart.label} onClose={() => setOpenPart(null)}>

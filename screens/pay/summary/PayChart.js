@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
@@ -22,7 +22,10 @@ const CHART_THEME = {
   background: colors.card,
   plotBackground: colors.card,
   mutedText: colors.secondary,
-  typography: { axisLabelSize: typography.label.fontSize },
+  typography: {
+    fontFamily: Platform.select({ ios: 'System', default: 'sans-serif' }),
+    axisLabelSize: typography.label.fontSize,
+  },
 };
 
 /** Charts the gross estimate of the periods around `date`. Tapping a bar selects its period. */

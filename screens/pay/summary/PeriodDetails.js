@@ -2,36 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 
 import { PayItemList, getPayItemRoute } from './PayItemList';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
 import { Section } from '../../../components/Section';
 import { hasUnpricedMealAllowance, listPayItems } from '../../../domain/payItems';
 import { PayPeriodExportButtons } from '../../exports/PayPeriodExportButtons';
 
 /** The shifts and leave behind the gross estimate of `days`. */
-export function PeriodDetails({ days, range, unit }) {
+export function PeriodDetails({ days, range }) {
   const navigation = useNavigation();
   const items = listPayItems(days);
   const unpricedDay = days.find(hasUnpricedMealAllowance);
 
-  if (items.length === 0) {
-    return (
-      <Card variant="outline">
-        <EmptyState
-          icon="wallet-outline"
-          title={`No shifts in this ${unit}`}
-          message="Your pay is estimated from the shifts on your roster."
-        >
-          <Button
-            variant="outline"
-            label="Go to Roster"
-            onPress={() => navigation.navigate('Roster')}
-          />
-        </EmptyState>
-      </Card>
-    );
-  }
+  if (items.length === 0) return null;
   return (
     <Section title="Shifts in this estimate">
       <PayItemList
