@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from './interactions';
 import { renderScreen } from './renderScreen';
@@ -16,4 +16,10 @@ export const renderPayRoute = (name, options) =>
 export async function pickDate(label, date) {
   await pressButton(new RegExp(`^${label},`));
   await act(async () => screen.UNSAFE_getByType(fakes.DatePicker).props.onPick(date));
+}
+
+/** Renders the submitting state before the save runs, as a phone does, so no discard guard fires. */
+export async function submitForm(buttonName) {
+  fireEvent.press(await screen.findByRole('button', { name: buttonName }));
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
 }

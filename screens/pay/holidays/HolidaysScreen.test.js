@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, pressButton } from '../../../test/interactions';
-import { pickDate, renderPayRoute } from '../../../test/payScreens';
+import { pickDate, renderPayRoute, submitForm } from '../../../test/payScreens';
 
 const REMOVE_LABEL = 'Remove Australia Day, Tue 26 Jan';
 
@@ -9,7 +9,7 @@ async function addShowDay() {
   await pressButton('Add a holiday');
   await fillField('Name', 'Show day');
   await pickDate('Date', '2027-08-11');
-  await pressButton('Save holiday');
+  await submitForm('Save holiday');
 }
 
 it('shows when an evening holiday starts', async () => {
@@ -58,7 +58,7 @@ it('restores a removed holiday', async () => {
 it('requires a name and a date', async () => {
   await renderPayRoute('HolidayForm', { params: { state: 'NSW' } });
 
-  await pressButton('Save holiday');
+  await submitForm('Save holiday');
 
   expect(await screen.findByText('Give the holiday a name')).toBeOnTheScreen();
   expect(screen.getByText('Choose the date')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressRole, waitForClose } from '../../../test/interactions';
-import { pickDate, renderPayRoute } from '../../../test/payScreens';
+import { pressRole, waitForClose } from '../../../test/interactions';
+import { pickDate, renderPayRoute, submitForm } from '../../../test/payScreens';
 
 async function chooseFortnightsFrom(date) {
   await pressRole('radio', 'Fortnightly');
@@ -20,7 +20,7 @@ it('saves the cycle while offline', async () => {
   const { store, navigation } = await renderPayRoute('PayPeriodSettings', { isOnline: false });
   await chooseFortnightsFrom('2026-11-25');
 
-  await pressButton('Save pay period');
+  await submitForm('Save pay period');
 
   await waitForClose(navigation);
   expect(await store.list('preferences')).toMatchObject([

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildManualShift } from '../../../test/builders';
 import { fillField, pressButton } from '../../../test/interactions';
 import { buildOvertimeEntry, buildPayslip } from '../../../test/payBuilders';
-import { renderPayRoute } from '../../../test/payScreens';
+import { renderPayRoute, submitForm } from '../../../test/payScreens';
 
 const WEEK = { from: '2027-01-04', to: '2027-01-10' };
 const shift = buildManualShift('2027-01-05', '08:00-16:00');
@@ -27,7 +27,7 @@ it('names a possible cause for a payslip entered offline', async () => {
 
   await pressButton('Enter payslip');
   await fillField('Gross pay', '$240');
-  await pressButton('Compare with estimate');
+  await submitForm('Compare with estimate');
 
   expect(await screen.findByText('$45.00 less than your estimate')).toBeOnTheScreen();
   expect(screen.getByText(/same as your overtime of 1 h on Tue 5 Jan/)).toBeOnTheScreen();
@@ -55,7 +55,7 @@ it('changes only the edited figure of a payslip', async () => {
 
   await pressButton('Edit payslip');
   await fillField('Gross pay', '285');
-  await pressButton('Compare with estimate');
+  await submitForm('Compare with estimate');
 
   await screen.findByText('Matches your estimate');
   expect(await store.list('payslip')).toMatchObject([{ gross_cents: 28500, paid_minutes: 487 }]);
@@ -67,7 +67,7 @@ it('rejects a gross that is less than its parts', async () => {
   await pressButton('Enter payslip');
   await fillField('Gross pay', '40');
   await fillField('Overtime', '45');
-  await pressButton('Compare with estimate');
+  await submitForm('Compare with estimate');
 
   expect(await screen.findByText(/can’t be less than overtime/)).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildRateTable } from '../../../test/builders';
 import { fillField, pressButton, pressRole } from '../../../test/interactions';
-import { pickDate, renderPayRoute } from '../../../test/payScreens';
+import { pickDate, renderPayRoute, submitForm } from '../../../test/payScreens';
 
 const WITH_RISE = {
   records: {
@@ -14,7 +14,7 @@ const WITH_RISE = {
 };
 
 async function saveForm() {
-  await pressButton('Save rates');
+  await submitForm('Save rates');
   await screen.findByText('Rates saved');
 }
 
@@ -77,7 +77,7 @@ it('shows the error beside an invalid multiplier', async () => {
   await renderPayRoute('RateForm');
 
   await fillField('Sunday', '200');
-  await pressButton('Save rates');
+  await submitForm('Save rates');
 
   expect(await screen.findByText('Enter 1 to 10, like 1.5')).toBeOnTheScreen();
 });
