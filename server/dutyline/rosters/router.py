@@ -6,10 +6,18 @@ from fastapi import APIRouter, UploadFile
 from dutyline.dependencies import UserContext
 from dutyline.rosters.import_schemas import RosterImportResponse
 from dutyline.rosters.import_service import create_import, find_import
-from dutyline.rosters.import_upload import UploadRoute
+from dutyline.upload_limit import create_upload_route_class
 
-# `UploadRoute` enforces the size limit in place of the application's `max_body_size`.
-router = APIRouter(tags=["rosters"], route_class=UploadRoute, max_body_size=sys.maxsize)
+MAX_UPLOAD_MEGABYTES = 20
+
+# The route class enforces the size limit in place of the application's `max_body_size`.
+router = APIRouter(
+    tags=["rosters"],
+    route_class=create_upload_route_class(
+        MAX_UPLOAD_MEGABYTES, f"Roster PDFs can be up to {MAX_UPLOAD_MEGABYTES} MB in all."
+    ),
+    max_body_size=sys.maxsize,
+)
 
 
 @router.post("/roster/parse", status_code=202)

@@ -85,3 +85,11 @@ def test_row_per_day_roster_joins_a_duty_table():
     result = parse_sections(roster, create_duty_table(None, "412|05:00|13:00"))
 
     assert result.rows[0].sign_on == "05:00"
+
+
+def test_paid_hours_beside_a_duty_number_are_not_a_time():
+    grid = create_section(WEEK_HEADER, "1" + "|412\n7:36" * 7)
+
+    row = parse_sections(grid, create_duty_table(None, "412|05:00|13:00")).rows[0]
+
+    assert (row.sign_on, row.needs_review) == ("05:00", False)

@@ -318,3 +318,44 @@ def test_every_row_is_flagged_when_most_are_unreadable():
     result = parse_table(WEEK_HEADER, f"1{EARLY_WEEK}", "2" + "|5:3-" * 7, "3" + "|5:3-" * 7)
 
     assert all(row.needs_review for row in result.rows)
+
+
+@pytest.mark.parametrize(
+    "header",
+    [
+        "Roster|Day|Work No|Report Time|Meal Relief|Relief Point|Clear Time|Services|Paid Hrs",
+        "Roster Week|DOW|Block|Duty Start|Rest Break|Taken At|Duty End|Lines|Shift Length",
+        "Ln|Day|Shift ID|Clock In|Lunch|Meal Venue|Clock Out|Rte|Work Time",
+        "Week No|Day|Shift Code|On Duty|Crib Break|Crib At|Off Duty|Runs|Hours Worked",
+        "Line|Day|Diagram|Depot Sign On|Meal|Where|Depot Sign Off|Routes Worked|Time",
+        "Cycle Week|Day Name|Shift|Start (24h)|Meal from-to|Meal at|Finish (24h)|Bus route|Ord",
+    ],
+)
+def test_header_synonyms(header):
+    row = parse_table(header, "3|Mon|412|05:30|10:00-10:30|City|13:30|370, 601|7:30").rows[0]
+
+    assert (row.line_label, row.duty_number, row.routes) == ("3", "412", ["370", "601"])
+    assert (get_times(row), row.breaks[0].outside_depot) == ("05:30 10:00 10:30 13:30", True)
+
+
+@pytest.mark.parametrize("separator", [" ", "\n"])
+def test_weekday_repeated_in_each_sub_column_title(separator):
+    titles = [f"{day}{separator}{title}" for day in WEEKDAYS for title in ("On", "Off")]
+
+    result = parse_table("|".join(["Line", *titles]), "1" + "|0530|1330" * 7)
+
+    assert [get_times(row) for row in result.rows] == ["05:30 13:30"] * 7
+
+
+def test_rows_ordered_by_day():
+    rows = [f"{day}|{line}|0{line}30|1330" for day in WEEKDAYS for line in (5, 6)]
+
+    result = parse_table("Day|Line|Start|End", *rows)
+
+    assert get_mondays(result) == [(0, "5", "05:30 13:30"), (0, "6", "06:30 13:30")]
+
+
+def test_times_in_a_note_are_not_a_break():
+    row = parse_table("Line|Day|On|Off|Notes", "1|Mon|0530|1330|0810-0850 school run").rows[0]
+
+    assert get_times(row) == "05:30 13:30"

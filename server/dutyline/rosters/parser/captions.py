@@ -5,7 +5,7 @@ import re
 from dutyline.rosters.parser.codes import parse_day_code
 from dutyline.rosters.parser.dates import find_weekdays, parse_day_name
 from dutyline.rosters.parser.lines import Phrase, TextLine
-from dutyline.rosters.parser.roles import Column
+from dutyline.rosters.parser.roles import Column, Role, has_day_columns
 from dutyline.rosters.parser.times import TIME_RANGE_PATTERN
 
 MIN_PROSE_WORD_COUNT = 3
@@ -48,12 +48,17 @@ def is_prose(phrase: Phrase, columns: list[Column], min_word_count: int) -> bool
 
 def is_caption(line: TextLine, columns: list[Column]) -> bool:
     first, *others = line.phrases
+    if sum(bool(TIME_RANGE_PATTERN.match(phrase.text)) for phrase in others) > 2:
+        return False
     if DIVIDER_PATTERN.fullmatch(line.text) or is_prose(first, columns, MIN_PROSE_WORD_COUNT):
         return True
     if len(others) == 1 and is_prose(others[0], columns, MIN_NOTE_WORD_COUNT):
         return True
     if not others and HEADING_PATTERN.search(first.text):
         return True
+    has_days = has_day_columns(columns) or any(c.role in (Role.DAY, Role.DATE) for c in columns)
+    if not has_days and not any(map(str.isdigit, line.text)) and find_weekdays(line.text):
+        return True  # A duty table's heading, such as "Sunday and public holidays".
     is_in_grid_day = any(
         column.day_number is not None and column.overlaps_horizontally(first) for column in columns
     )

@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 from dutyline.rosters.parser.dates import find_weekdays
 from dutyline.rosters.parser.entries import RowEntry
+from dutyline.rosters.parser.free_text import is_duration_of
 from dutyline.rosters.parser.roles import Role
 from dutyline.rosters.parser.shifts import DayValues, resolve_shift
 from dutyline.rosters.parser.values import merge_days
@@ -78,6 +79,14 @@ def find_duties(duties: DutyIndex, duty_number: str, weekday: int) -> list[DayVa
     return [duty.values for duty in matches if len(duty.weekdays) == min_size]
 
 
+def has_only_paid_hours(values: DayValues, duty: DayValues) -> bool:
+    """Return whether the one time printed beside a duty number is that duty's paid hours."""
+    pieces = [span for span in duty.spans if not span.is_break]
+    if len(values.spans) != 1 or values.spans[0].end or not pieces:
+        return False
+    return is_duration_of(values.spans[0].start, pieces[0].start, pieces[-1].end)
+
+
 def apply_duty(values: DayValues, weekday: int, duties: DutyIndex) -> None:
     """Complete a day that names a duty."""
     if values.cell_text and not values.day_code and get_duty_key(values.cell_text) in duties:
@@ -95,6 +104,8 @@ def apply_duty(values: DayValues, weekday: int, duties: DutyIndex) -> None:
     if any(other.spans != duty.spans for other in definitions):
         values.flag("duty_number", "conflicting", values.duty_number)
         return
+    if has_only_paid_hours(values, duty):
+        values.spans = []
     if values.spans and resolve_shift(values)[:2] != resolve_shift(duty)[:2]:
         values.flag("duty_number", "conflicting", values.duty_number)
         return

@@ -3,8 +3,8 @@
 import re
 from collections import Counter
 from dataclasses import dataclass
-from itertools import pairwise
-from operator import attrgetter
+from itertools import groupby, pairwise
+from operator import attrgetter, itemgetter
 
 from dutyline.rosters.parser.captions import is_table_heading
 from dutyline.rosters.parser.codes import parse_day_code
@@ -33,9 +33,10 @@ WEEK_GROUP_PATTERN = re.compile(r"(?:week|wk)\s?(?:\d|[ab]|one|two)\b.*", re.IGN
 WRAPPED_SIGN_OFF = re.compile(r"(?:sign|book|time|clock|knock|on)\W* off", re.IGNORECASE)
 WRAPPED_CODE = re.compile(r"day off|rest day", re.IGNORECASE)
 YEAR_PATTERN = re.compile(r"20\d\d")
-# Neighbours that one space separates in a fixed-width report, and that never form one title.
+# Neighbours that are separate titles although only one space divides them.
 SEPARATE_TITLES = re.compile(
-    rf"{WEEKDAY} {WEEKDAY}|(?:line|week) day|day (?:duty|shift)|on off|off on|start finish",
+    rf"{WEEKDAY} (?:{WEEKDAY}|on|off|start|finish|end|sign|duty|shift)"
+    r"|(?:line|week) day|day (?:duty|shift)|on off|off on|start finish",
     re.IGNORECASE,
 )
 
@@ -194,6 +195,8 @@ def stack_titles(phrases: list[Phrase]) -> list[Column]:
 
 def combine_day_lines(day_lines: list[list[DayPhrase]]) -> list[DayPhrase]:
     """Pair a line of weekdays with a line of dates."""
+    # A weekday may be repeated over each of its sub-columns.
+    day_lines = [[next(run) for _, run in groupby(days, itemgetter(1))] for days in day_lines]
     days = max(day_lines, key=len)
     for other_days in day_lines:
         if len(other_days) == len(days):

@@ -5,7 +5,7 @@ from collections.abc import Callable
 
 from dutyline.rosters.parser.codes import is_placeholder, parse_day_code
 from dutyline.rosters.parser.dates import parse_day_name
-from dutyline.rosters.parser.roles import Column, Role
+from dutyline.rosters.parser.roles import TIME_ROLES, Column, Role
 from dutyline.rosters.parser.rows import BodyLine
 from dutyline.rosters.parser.times import (
     CLOCK_TIME_PATTERN,
@@ -47,15 +47,25 @@ def are_routes(texts: list[str]) -> bool:
 
 
 def infer_time_roles(columns: list[ColumnTexts]) -> None:
-    """Take two time columns with unknown titles as start and finish, or one as the missing one."""
+    """Find the columns of ranges, and the start and finish columns, that have unknown titles."""
     roles = {column.role for column, _ in columns}
     missing_roles = [role for role in (Role.START, Role.FINISH) if role not in roles]
-    unknown = [(column, texts) for column, texts in columns if column.role in INFERABLE_ROLES]
+    has_times = bool(roles & TIME_ROLES)
+    max_text_count = max(len(texts) for _, texts in columns)
     for column, texts in columns:
-        is_open = column.role in INFERABLE_ROLES or column.role is Role.DURATION
-        if is_open and is_mostly(texts, TIME_RANGE_PATTERN.search):
+        has_ranges = is_mostly(texts, TIME_RANGE_PATTERN.match)
+        if column.role is Role.SHIFT and not missing_roles and not has_ranges:
+            column.role = Role.DURATION
+        elif column.role in (Role.OTHER, Role.DURATION) and has_ranges:
+            is_regular = len(texts) * 3 > max_text_count
+            column.role = Role.SHIFT if is_regular else column.role
+        elif column.role is Role.NOTES and has_ranges and not has_times:
             column.role = Role.SHIFT
-    time_columns = [column for column, texts in unknown if are_times_of_day(texts)]
+    time_columns = [
+        column
+        for column, texts in columns
+        if column.role in INFERABLE_ROLES and are_times_of_day(texts)
+    ]
     if Role.SHIFT not in roles and len(time_columns) == len(missing_roles):
         for column, role in zip(time_columns, missing_roles, strict=True):
             column.role = role

@@ -10,7 +10,7 @@ from dutyline.rosters.parser.words import Word
 # These are fractions of the word height.
 MAX_LINE_OFFSET = 0.3
 MAX_SPACE_WIDTH = 0.8
-MAX_UNSPACED_GAP = 0.3
+MAX_UNSPACED_GAP = 0.36
 
 FIXED_WIDTH_TOLERANCE = 0.02
 

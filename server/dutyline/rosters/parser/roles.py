@@ -82,6 +82,7 @@ def compile_terms(*terms: str) -> re.Pattern[str]:
 # The first match wins, so the more specific titles come first.
 ROLE_PATTERNS = [
     (Role.DATE, compile_terms(r"dates?|w [ce]|(?:week|wk) (?:start|commenc|beginn|end|of)\w*")),
+    (Role.ROUTES, compile_terms(r"bus routes?")),
     (Role.OTHER, compile_terms(r"bus|vehicle|fleet|type|allowance|phone|signature")),
     (Role.OTHER, compile_terms(r"trip|pull|depart\w*|arriv\w*")),
     (Role.BREAK_LOCATION, compile_terms(BREAK, LOCATION)),
@@ -90,15 +91,16 @@ ROLE_PATTERNS = [
     (Role.BREAK_FINISH, compile_terms(BREAK, FINISH)),
     (Role.BREAK_LENGTH, compile_terms(BREAK, r"duration|dur|length|mins?|minutes|hours|hrs|total")),
     (Role.BREAK, compile_terms(BREAK)),
-    (Role.OTHER, compile_terms(f"{START}|{FINISH}", LOCATION.replace("|at|", "|"))),
+    (Role.OTHER, re.compile(rf".*\b(?:{START}|{FINISH}) (?!at$)(?:{LOCATION})\b")),
+    (Role.ROUTES, compile_terms(r"routes?|rtes?|rts?")),
     (Role.DURATION, compile_terms(DURATION + r"|(?:work|driving|drive|platform) time")),
     (Role.OTHER, compile_terms(r"days? off")),
     (Role.SHIFT, compile_terms(START, FINISH)),
     (Role.START, compile_terms(START)),
     (Role.FINISH, compile_terms(FINISH)),
-    (Role.ROUTES, compile_terms(r"routes?|rtes?|rts?|services?|svc")),
+    (Role.ROUTES, compile_terms(r"services?|svc")),
     (Role.SHIFT, compile_terms(r"times?|pieces?|part|portion|half|spell|leg|am|pm")),
-    (Role.NAME, re.compile(rf"(?!.*\b(?:line|duty|shift)\b).*\b(?:{NAME})\b")),
+    (Role.NAME, re.compile(rf"(?!.*\b(?:line|duty|shift|day)\b).*\b(?:{NAME})\b")),
     (Role.LINE, compile_terms(LINE)),
     (Role.DAY, compile_terms(r"days?|weekday|dow")),
     (Role.WEEK, compile_terms(WEEK)),
@@ -153,11 +155,24 @@ def link_break_columns(columns: list[Column]) -> None:
             column.role = Role.BREAK_START
 
 
+def demote_repeated_roles(columns: list[Column]) -> None:
+    """Leave to inference a "Lines" or "Runs" column that follows the times: it may hold routes."""
+    duty_title = next((column.title for column in columns if column.role is Role.DUTY), None)
+    follows_times = False
+    for column in columns:
+        is_plural_line = column.role is Role.LINE and column.title.lower().endswith("s")
+        is_second_duty = column.role is Role.DUTY and column.title != duty_title
+        if follows_times and (is_plural_line or is_second_duty):
+            column.role = Role.OTHER
+        follows_times = follows_times or column.role in TIME_ROLES
+
+
 def assign_roles(columns: list[Column]) -> None:
     """Set the roles of the columns of a table or of one grid day."""
     for column in columns:
         column.role = find_role(column.title) or Role.OTHER
     link_break_columns(columns)
+    demote_repeated_roles(columns)
     location_count = sum(column.role is Role.LOCATION for column in columns)
     for previous, column in pairwise(columns):
         follows_break = previous.role in (Role.BREAK, Role.BREAK_FINISH, Role.BREAK_LENGTH)

@@ -84,6 +84,17 @@ def fill_labels(entries: list[RowEntry]) -> None:
         entry.label = entry.label or previous.label
 
 
+def order_by_line(entries: list[RowEntry]) -> list[RowEntry]:
+    """Reorder a table that lists every line's Monday, then every line's Tuesday, and so on."""
+    same_day_count = sum(
+        a.label != b.label and a.days[0].weekday == b.days[0].weekday for a, b in pairwise(entries)
+    )
+    if entries[0].is_grid or same_day_count * 2 < len(entries):
+        return entries
+    labels = list(dict.fromkeys(entry.label for entry in entries))
+    return sorted(entries, key=lambda entry: labels.index(entry.label))
+
+
 def find_first_weekday(entries: list[RowEntry]) -> int:
     """Return the weekday that lines start on. The first line may omit it as a day off."""
     listed_weekday = entries[0].days[0].weekday or 0
@@ -116,6 +127,7 @@ def group_lines(entries: list[RowEntry]) -> tuple[list[RosterLine], int]:
     """Return the lines in printed order, and their first weekday."""
     fill_weekdays(entries)
     fill_labels(entries)
+    entries = order_by_line(entries)
     first_weekday = find_first_weekday(entries)
     lines: list[RosterLine] = []
     is_later_week = False

@@ -161,7 +161,7 @@ def read_cell(values: DayValues, role: Role, text: str, has_unlabelled_routes: b
         FreeTextReader(values, has_only_breaks=True).read(text)
     elif role is Role.DUTY:
         read_duty_cell(values, text)
-    elif role is Role.ROUTES:
+    elif role is Role.ROUTES and parse_day_code(text) != SPARE:
         values.routes += split_routes(text)
     elif role is Role.BREAK_LOCATION:
         values.break_location = text
