@@ -145,6 +145,9 @@ class FreeTextReader:
             )
             end = token["end"] or token["compact_end"] or token["valid_end"] or token["damaged_end"]
             self.add_span(start.strip(), end)
+            # Two valid times in different formats may be a duty number and half of a range.
+            if kind == "damaged_range" and get_length(start.strip(), end) is not None:
+                self.values.flag("day", "unreadable", text)
             return
         is_break_value = self.expects_break or self.has_only_breaks
         self.close_break()

@@ -265,7 +265,10 @@ def build_columns(lines: list[TextLine]) -> list[Column] | None:
     assign_roles(columns)
     roles = {column.role for column in columns}
     has_key = bool(roles & {Role.DAY, Role.DATE, Role.DUTY, Role.LINE})
-    has_values = bool(roles & TIME_ROLES) or len(roles - {Role.OTHER, Role.NAME, Role.NOTES}) >= 2
+    has_values = bool(roles & TIME_ROLES) or (
+        len(roles - {Role.OTHER, Role.NAME, Role.NOTES}) >= 2
+        and (len(columns) > 2 or Role.DUTY in roles)
+    )
     return columns if has_key and has_values else None
 
 
@@ -282,6 +285,10 @@ def find_headers(lines: list[TextLine]) -> list[Header]:
         start = max(range(index, end), key=title_counts.__getitem__)
         while start > min_index and is_upper_tier(lines[start - 1], lines[start]):
             start -= 1
-        if columns := build_columns(lines[start:end]):
+        # Words such as "Route" and "Day" in wrapped cells interleave with the row's other lines.
+        is_inside_row = (
+            start > 0 and lines[start].top < lines[start - 1].bottom - lines[start].height / 4
+        )
+        if not is_inside_row and (columns := build_columns(lines[start:end])):
             headers.append(Header(columns, start, end))
     return headers
