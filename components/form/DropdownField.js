@@ -12,7 +12,8 @@ import { toOptions } from './ChoiceField';
 import { FieldFrame, fieldStyles } from './FieldFrame';
 import { useFormField } from './useFormField';
 
-const MAX_LIST_HEIGHT = 280;
+// Shows all eight states without scrolling.
+const MAX_LIST_HEIGHT = 8.5 * TOUCH_TARGET;
 const STATE_OPTIONS = toOptions(STATE_NAMES);
 
 const ArrowDownIcon = () => <Icon name="chevron-down" color="secondary" />;
@@ -112,7 +113,7 @@ const styles = StyleSheet.create({
   text: { fontSize: 16, color: colors.text },
   placeholder: { color: colors.placeholder },
   list: { position: 'relative', top: 0, borderWidth: 0, backgroundColor: colors.input },
-  searchContainer: { paddingHorizontal: 0, paddingVertical: spacing.sm, borderBottomWidth: 0 },
+  searchContainer: { padding: 0, marginVertical: spacing.sm, borderBottomWidth: 0 },
   searchInput: {
     minHeight: TOUCH_TARGET,
     minWidth: 0,

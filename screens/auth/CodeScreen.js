@@ -59,7 +59,7 @@ export function CodeScreen({ pendingSignIn, onCancel }) {
   return (
     <AuthLayout
       title="Check your email"
-      message={`We ${requestedAt ? 'sent' : 'will send'} a 6-digit code to ${email}. It works for 10 minutes.`}
+      message={`We ${requestedAt ? 'sent' : 'will send'} a 6-digit code to ${email}.\nIt works for 10 minutes.`}
     >
       {notice && <Banner color="accent" message={notice} />}
       <FieldFrame error={error && getErrorMessage(error)}>

@@ -14,7 +14,7 @@ export function SignInScreen({ cancelledSignIn }) {
   const { email = '', employee_id = '' } = cancelledSignIn ?? (isEndedByServer ? credentials : {});
 
   return (
-    <AuthLayout title="Sign in" message="New here? The same two details set up your account.">
+    <AuthLayout title="Sign in" message="New here? This also creates your account.">
       {isEndedByServer && (
         <Banner
           color="accent"

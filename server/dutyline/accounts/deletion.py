@@ -15,10 +15,24 @@ from dutyline.config import get_settings
 from dutyline.database import bypass_row_security
 from dutyline.depots.membership import move_user
 from dutyline.jobs.service import JobType, enqueue_job
+from dutyline.photos.models import Photo
+from dutyline.photos.storage import delete_files
+
+
+async def erase_received_photos(session: AsyncSession, user_id: UUID) -> None:
+    """Delete the photos that admins sent to the user, which are in the admins' directories."""
+    result = await session.execute(
+        delete(Photo)
+        .where(Photo.driver_id == user_id, Photo.user_id != user_id)
+        .returning(Photo.user_id, Photo.id)
+    )
+    for uploader_id, photo_id in result.all():
+        await asyncio.to_thread(delete_files, uploader_id, photo_id)
 
 
 async def erase_account(session: AsyncSession, user_id: str) -> None:
     """Delete the user's row, from which their other rows cascade, and their photo directory."""
+    await erase_received_photos(session, UUID(user_id))
     await session.execute(delete(User).where(User.id == UUID(user_id)))
     with suppress(FileNotFoundError):
         await asyncio.to_thread(shutil.rmtree, get_settings().media_directory / user_id)

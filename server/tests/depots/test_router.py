@@ -3,8 +3,17 @@ from uuid import uuid4
 import pytest
 
 from dutyline.depots.models import DepotRemoval
+from dutyline.swaps.models import Swap
 from tests.accounts.steps import get_token_status
-from tests.factories import create_depot, create_signed_in_user, insert_rows, pull_records
+from tests.factories import (
+    begin_privileged_transaction,
+    create_depot,
+    create_signed_in_user,
+    insert_rows,
+    pull_records,
+)
+from tests.row_security.listings import shifts, swaps
+from tests.row_security.sample_rows import create_scenario, insert_sample_rows
 
 DEPOT_FIELDS = {"name": "Northside", "suburb": "Ryde", "state": "NSW"}
 
@@ -120,3 +129,14 @@ async def test_removed_member_cannot_rejoin(client, depot):
     response = await join_depot(client, user, depot.id)
 
     assert (response.status_code, response.json()["code"]) == (403, "removed_from_depot")
+
+
+async def test_changing_depot_cancels_open_offer(client):
+    scenario = await create_scenario()
+    async with begin_privileged_transaction() as session:
+        rows = await insert_sample_rows(session, scenario, shifts.ROW_ACCESS + swaps.ROW_ACCESS)
+
+    await join_depot(client, scenario.owner, (await create_depot()).id)
+
+    async with begin_privileged_transaction() as session:
+        assert (await session.get_one(Swap, rows["swaps-open"]["id"])).status == "cancelled"
