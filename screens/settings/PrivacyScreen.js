@@ -11,7 +11,7 @@ const SECTIONS = [
     icon: 'eye-outline',
     color: 'accent',
     statements: [
-      'Your name, employee ID, phone and emergency contact',
+      'Your name, email, employee ID, phone and emergency contact',
       'Bus checks you make at their depot, with photos and your location at that moment, to about 100 metres',
       'Incidents you log at their depot, with photos',
       'Your chat with the depot',

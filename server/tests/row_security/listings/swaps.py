@@ -9,7 +9,7 @@ def build_offer_values(scenario):
         "depot_id": scenario.depot_id,
         "offerer_id": scenario.owner.id,
         "shift_id": scenario.shift_id,
-        "shift_details": build_shift_fields(),
+        "shift_details": build_shift_fields(breaks=[], routes=[]),
         "status": "open",
     }
 
