@@ -2,10 +2,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function fireAndSettle(element, eventName, ...eventArguments) {
-  await act(async () => {
-    fireEvent(element, eventName, ...eventArguments);
-    await new Promise((resolve) => setTimeout(resolve));
-  });
+  fireEvent(element, eventName, ...eventArguments);
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
 }
 
 export const pressRole = async (role, name) =>
