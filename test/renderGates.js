@@ -39,7 +39,7 @@ export async function storeCredentials({ credentials, device }, overrides) {
 
 const SettingsGate = ({ children }) => (useSettings() ? children : null);
 
-function mountGates(runtime) {
+async function mountGates(runtime) {
   render(
     <PaperProvider theme={paperTheme}>
       <QueryClientProvider client={createQueryClient({ retry: false })}>
@@ -61,12 +61,14 @@ function mountGates(runtime) {
       </QueryClientProvider>
     </PaperProvider>,
   );
+  // Flushes the installation check and the first requests.
+  await act(async () => {});
 }
 
 /** Renders the gates on a fresh installation, around a text input labelled `Draft`. */
 export async function renderSignedOut(options) {
   const context = await createTestRuntime(options);
-  mountGates(context.runtime);
+  await mountGates(context.runtime);
   return context;
 }
 
@@ -75,7 +77,7 @@ export async function renderSignedIn({ credentials, isOnline = true, ...options 
   const context = await createTestAccount(options);
   await storeCredentials(context.runtime, credentials);
   onlineManager.setOnline(isOnline);
-  mountGates(context.runtime);
+  await mountGates(context.runtime);
   return context;
 }
 

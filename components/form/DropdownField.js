@@ -65,7 +65,8 @@ export function DropdownBox({ label, options, value, onChange, error, hint, foot
           maxHeight={MAX_LIST_HEIGHT}
           placeholder="Choose"
           props={{
-            role: 'button',
+            // The picker's TouchableOpacity does not forward `role`.
+            accessibilityRole: 'button',
             'aria-label': `${label}, ${selectedLabel ?? 'not chosen'}`,
             'aria-expanded': isOpen,
           }}
