@@ -77,8 +77,13 @@ function WorkedShift({ entry, navigation, onEdit }) {
   const [sheet, setSheet] = useState(null);
   const openSheet = (name, record) => setSheet({ name, record });
   const OpenSheet = SHEETS[sheet?.name];
+  const { rateTable } = entry.day;
+  // A first amount corrects this shift's rates. A new one is a change from a chosen date.
   const openRates = (focusField) =>
-    navigation.navigate('RateForm', { rateTableId: entry.day.rateTable.id, focusField });
+    navigation.navigate('RateForm', {
+      rateTableId: rateTable[focusField] === null ? rateTable.id : undefined,
+      focusField,
+    });
   return (
     <>
       <HolidayChoices entry={entry} onEdit={onEdit} />
