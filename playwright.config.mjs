@@ -24,5 +24,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.js' },
     { name: 'screenshots', testMatch: '*.screens.js' },
+    { name: 'benchmarks', testDir: 'benchmarks', testMatch: '*.bench.js', timeout: 1_200_000 },
   ],
 });
