@@ -89,17 +89,16 @@ test('an admin starts a thread with a photo, and the driver’s badge clears on 
   await expect(driverPage.getByRole('tab', { name: 'Chat', exact: true })).toBeVisible();
 });
 
-test('a reply that arrives while the app is closed is presented once', async ({
+test('a reply that arrives with no socket open is presented once', async ({
   openPhone,
-  services,
   driver,
   admin,
 }) => {
   const page = await openPhone({ user: driver });
-  await page.goto('about:blank');
+  // No socket opens before the PIN is entered.
+  await page.reload();
   await postMessage(admin, driver, 'Take 2851.');
 
-  await page.goto(services.webUrl);
   await page.evaluate(() => globalThis.runBackgroundTask());
   await expect.poll(() => listSentNotifications(page)).toMatchObject([{ body: 'Take 2851.' }]);
   await relaunchApp(page);
@@ -124,6 +123,26 @@ test('a notification that launches the app opens the chat', async ({
   await relaunchApp(page);
 
   await expect(getVisibleText(page, 'Take 2851.')).toBeVisible();
+});
+
+test('a reply read offline clears the badge and is reported on reconnecting', async ({
+  openPhone,
+  driver,
+  admin,
+}) => {
+  const getThread = async () =>
+    (await admin.api.get(`/chat/threads/${driver.id}/messages`)).data.thread;
+  await postMessage(admin, driver, 'Take 2851.');
+  const page = await openPhone({ user: driver });
+  await expect.poll(getThread).toMatchObject({ driver_delivered_sequence: 1 });
+  await page.context().setOffline(true);
+
+  await page.getByRole('tab', { name: 'Chat, 1 new' }).click();
+  await expect(page.getByRole('tab', { name: 'Chat', exact: true })).toBeVisible();
+  await openTab(page, 'Roster');
+  await page.context().setOffline(false);
+
+  await expect.poll(getThread).toMatchObject({ driver_read_sequence: 1 });
 });
 
 test('scrolling back fetches history to the first message', async ({ openPhone, driver }) => {

@@ -1,4 +1,4 @@
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { useLocalMutation, useLocalQuery } from './localQuery';
@@ -14,7 +14,7 @@ import {
   getThreadStateKey,
   loadThread,
 } from '../sync/chatHistory';
-import { queueMessage } from '../sync/chatOutbox';
+import { getDraftKey, queueMessage } from '../sync/chatOutbox';
 import { reportDelivery, reportRead } from '../sync/chatReceipts';
 import { getSocket } from '../sync/chatSocket';
 import { discardUpload } from '../sync/outboxReview';
@@ -79,15 +79,28 @@ export function useThread(address) {
 /** Reports the other side's messages as read while `isVisible`. */
 export function useReadReceipts(address, { thread, messages } = {}, isVisible) {
   const account = useAccount();
+  const queryClient = useQueryClient();
   const role = getThreadRole(address, account.userId);
   const sequence = messages?.find((message) => message.sender_role !== role)?.sequence;
   const isUnread = sequence > (thread?.[`${role}_read_sequence`] ?? 0);
   // A receipt is lost if the socket was already dead, so reconnecting reports it again.
   const socketStatus = useSocketStatus();
   useEffect(() => {
-    if (isVisible && isUnread) Promise.allSettled([reportRead(account, address, sequence)]);
-  }, [account, address, isUnread, isVisible, sequence, socketStatus]);
+    if (!isVisible || !isUnread) return;
+    Promise.allSettled([reportRead(account, address, sequence)]);
+    // Clears the badge while offline too.
+    if (role === 'driver') queryClient.setQueryData([UNREAD_PATH], (old) => ({ ...old, chat: 0 }));
+  }, [account, address, isUnread, isVisible, queryClient, role, sequence, socketStatus]);
 }
+
+/** Reads the thread's draft once. It is not cached, because the composer then changes it. */
+export const useStoredDraft = (address) =>
+  useLocalQuery({
+    key: ['draft', address],
+    topics: [],
+    load: ({ store }) => store.getValue(getDraftKey(address)),
+    gcTime: 0,
+  });
 
 export const useSendMessage = () => useLocalMutation(queueMessage);
 

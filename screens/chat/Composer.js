@@ -10,9 +10,8 @@ import { useAccount } from '../../context/AccountContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { MAX_MESSAGE_LENGTH } from '../../domain/chat';
 import { formatCount } from '../../domain/format';
-import { useSendMessage } from '../../services/chat.service';
+import { useSendMessage, useStoredDraft } from '../../services/chat.service';
 import { getDraftKey } from '../../sync/chatOutbox';
-import { useLocalValue } from '../../services/localQuery';
 import { useRequestPermissionOnce } from '../../services/notifications.service';
 import { useDeletePhotoFiles } from '../../services/photos.service';
 import { TOUCH_TARGET, colors, radius, spacing } from '../../styles/theme';
@@ -23,7 +22,7 @@ const LINE_HEIGHT = 24;
 
 /** Writes a message. The draft is stored as it changes, so it survives a relaunch. */
 export function Composer({ address }) {
-  const { data: storedDraft, isPending } = useLocalValue(getDraftKey(address));
+  const { data: storedDraft, isPending } = useStoredDraft(address);
   if (isPending) return null;
   return <DraftEditor address={address} initialDraft={storedDraft ?? EMPTY_DRAFT} />;
 }

@@ -6,7 +6,6 @@ import { MessageList } from './MessageList';
 import { isUnreachable } from '../../api/errors';
 import { Banner } from '../../components/Banner';
 import { ErrorState, LoadingState, QueryState } from '../../components/QueryState';
-import { Column } from '../../components/Stack';
 import { useIsChatOffline, useReadReceipts, useThread } from '../../services/chat.service';
 import { useIsOnline } from '../../services/sync.service';
 import { spacing } from '../../styles/theme';
@@ -46,10 +45,10 @@ export function Conversation({ address, notice, emptyState, isReadOnly }) {
 
   return (
     <>
-      <Column gap="sm" style={styles.notices}>
+      <ScrollView style={styles.notices} contentContainerStyle={styles.noticesContent}>
         {isOffline && <ConnectionBanner />}
         {notice}
-      </Column>
+      </ScrollView>
       <QueryState query={local}>
         {({ thread, messages }) =>
           messages.length === 0 ? (
@@ -76,6 +75,8 @@ export function Conversation({ address, notice, emptyState, isReadOnly }) {
 }
 
 const styles = StyleSheet.create({
-  notices: { paddingHorizontal: spacing.lg },
+  // With large text and the keyboard open, long notices must leave room for the composer.
+  notices: { flexGrow: 0, maxHeight: '40%' },
+  noticesContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   empty: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });
