@@ -2,8 +2,8 @@ import { waitFor } from '@testing-library/react-native';
 
 import { startChatConnection } from './chatConnection';
 import { catchUpThread, loadThread } from './chatHistory';
-import { reportRead } from './chatReceipts';
 import { queueMessage } from './chatOutbox';
+import { reportRead } from './chatReceipts';
 import { FakeWebSocket } from '../test/FakeWebSocket';
 import { createTestAccount } from '../test/account';
 import { OWN_ADDRESS, buildMessage, buildMessages, buildThread, mockHistory } from '../test/chat';

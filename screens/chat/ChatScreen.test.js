@@ -2,8 +2,8 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ChatScreen } from './ChatScreen';
-import { getDraftKey } from '../../sync/chatOutbox';
 import { catchUpThread } from '../../sync/chatHistory';
+import { getDraftKey } from '../../sync/chatOutbox';
 import { getSocket } from '../../sync/chatSocket';
 import { FakeWebSocket } from '../../test/FakeWebSocket';
 import { DEPOT_ID, USER_ID } from '../../test/builders';

@@ -11,10 +11,10 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { MAX_MESSAGE_LENGTH } from '../../domain/chat';
 import { formatCount } from '../../domain/format';
 import { useSendMessage, useStoredDraft } from '../../services/chat.service';
-import { getDraftKey } from '../../sync/chatOutbox';
 import { useRequestPermissionOnce } from '../../services/notifications.service';
 import { useDeletePhotoFiles } from '../../services/photos.service';
 import { TOUCH_TARGET, colors, radius, spacing } from '../../styles/theme';
+import { getDraftKey } from '../../sync/chatOutbox';
 
 const EMPTY_DRAFT = { body: '', photo: null };
 const COUNTER_THRESHOLD = 200;
