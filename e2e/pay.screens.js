@@ -98,5 +98,6 @@ test('payslip check', async ({ createDriver, openPhone }) => {
   await fillField(page, 'Overtime', '0');
   await captureScreen(page, 'payslip-form');
   await pressButton(page, 'Compare with estimate');
+  await getVisibleText(page, 'Possible cause').waitFor();
   await captureScreen(page, 'payslip-comparison');
 });
