@@ -1,8 +1,12 @@
 """Reads roster PDFs. This package imports nothing from the rest of the server.
 
-The stages, in order: `pages` (with `words`, `drawings` and `lines`), `tables` (with `headers`,
-`roles`, `columns`, `rows` and `cells`), `entries` (with `values`, `free_text` and `shifts`) and
-`roster` (with `duties`, `rotations` and `dated`).
+The stages, in order, each with the modules that it uses:
+
+1. `pages` turns characters into lines of text: `words`, `drawings`, `lines`.
+2. `tables` turns lines into cells: `headers`, `captions`, `columns`, `untitled_columns`, `rows`,
+   `cells`. `roles` and `inference` decide what each column holds.
+3. `entries` turns cells into each day's values: `values`, `free_text`, `times`, `dates`, `codes`.
+4. `roster` checks and arranges the days: `duties`, `shifts`, `roster_lines`, `rotations`, `dated`.
 """
 
 from dutyline.rosters.parser.errors import RosterParseError

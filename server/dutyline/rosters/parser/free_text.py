@@ -34,8 +34,8 @@ NOT_A_RANGE_START = rf"(?![\w:.]|{RANGE_SEPARATOR}\d)"
 TOKEN_SOURCES = {
     "range": rf"(?P<start>{CLOCK_TIME})"
     rf"(?:{RANGE_SEPARATOR}|\s?/\s?(?={CLOCK_TIME}{NOT_A_RANGE_START}))(?P<end>{CLOCK_TIME})",
-    "compact_range": rf"(?!\d{{3}}\W+\d{{3}}\b)(?P<compact_start>{COMPACT_TIME}){RANGE_SEPARATOR}"
-    rf"(?P<compact_end>{COMPACT_TIME})(?!-\d{{3}})",
+    "compact_range": rf"(?!\d{{3}}\W+\d{{3}}\b)(?P<compact_start>{COMPACT_TIME})(?!\n)"
+    rf"{RANGE_SEPARATOR}(?P<compact_end>{COMPACT_TIME})(?!-\d{{3}})",
     "routes": rf"(?:{ROUTE_LABEL.pattern}|r:)\s*"
     rf"(?P<route_list>\w+(?:{ROUTE_SEPARATOR}\w+(?![\w:]|\.\d)| {IDENTIFIER})*)",
     "duty": rf"(?:(?:duty|shift|run|job|turn|dty)(?:\sno)?[.:\s#]*|#)(?P<duty_number>{IDENTIFIER})",
@@ -145,7 +145,7 @@ class FreeTextReader:
             )
             end = token["end"] or token["compact_end"] or token["valid_end"] or token["damaged_end"]
             self.add_span(start.strip(), end)
-            # Two valid times in different formats may be a duty number and half of a range.
+            # Valid times in two formats, or on two lines, may be a duty number and half of a range.
             if kind == "damaged_range" and get_length(start.strip(), end) is not None:
                 self.values.flag("day", "unreadable", text)
             return

@@ -3,6 +3,7 @@
 from operator import attrgetter
 
 from dutyline.rosters.parser.captions import LINE_HEADING_PATTERN
+from dutyline.rosters.parser.codes import parse_day_code
 from dutyline.rosters.parser.columns import get_text_intervals
 from dutyline.rosters.parser.dates import parse_day_name
 from dutyline.rosters.parser.geometry import merge_intervals
@@ -20,9 +21,10 @@ def find_untitled_role(column: Column, lines: list[TextLine]) -> Role | None:
         if phrase.overlaps_horizontally(column)
     ]
     # The first day's own values may be aligned differently from its title.
-    if any(TIME_RANGE_PATTERN.search(text) or CLOCK_TIME_PATTERN.search(text) for text in texts):
-        return None
-    if is_mostly(texts, parse_day_name) or not is_mostly(texts, bool):
+    has_times = any(
+        TIME_RANGE_PATTERN.search(text) or CLOCK_TIME_PATTERN.search(text) for text in texts
+    )
+    if has_times or is_mostly(texts, parse_day_name) or all(map(parse_day_code, texts)):
         return None
     if is_mostly(texts, is_header_phrase) and not is_mostly(texts, LINE_HEADING_PATTERN.match):
         return Role.VALUE_LABEL
@@ -43,12 +45,15 @@ def add_untitled_columns(columns: list[Column], lines: list[TextLine]) -> list[C
         for left, right in merge_intervals(get_text_intervals(lines))
     ]
     leading_stacks = [stack for stack in stacks if stack.right < first_day.left]
-    leading_count = columns.index(first_day)
+    if len(leading_stacks) <= columns.index(first_day):
+        return columns
     added: list[Column] = []
-    for stack in leading_stacks if len(leading_stacks) > leading_count else []:
-        stack.role = find_untitled_role(stack, lines) or first_day.role
-        is_new_role = all(column.role is not stack.role for column in columns + added)
-        is_label_position = stack.role is not Role.LINE or stack.right < columns[0].left
-        if is_new_role and is_label_position and not any(map(stack.overlaps_horizontally, columns)):
+    for stack in leading_stacks:
+        role = find_untitled_role(stack, lines)
+        if role is None or any(map(stack.overlaps_horizontally, columns)):
+            continue
+        is_new_role = all(column.role is not role for column in columns + added)
+        if is_new_role and (role is not Role.LINE or stack.right < columns[0].left):
+            stack.role = role
             added.append(stack)
     return sorted(columns + added, key=attrgetter("left"))
