@@ -44,6 +44,13 @@ export function listDraftLines({ lines, settings }) {
 export const getDefaultStartDate = ({ today, firstWeekday, hasRoster }) =>
   hasRoster ? today : getAnchorDate({ date: today, firstWeekday });
 
+/** An edit starts today, unless it fills a line that past weeks have been missing too. */
+export function getDefaultEditDate(pattern, { roster, lineNumber, today }) {
+  const isFillingLine = lineNumber && !pattern.lines.some(({ line_no }) => line_no === lineNumber);
+  const isRunning = pattern.effective_from <= today && roster.status !== 'ended';
+  return isRunning && !isFillingLine ? today : pattern.effective_from;
+}
+
 /** @returns {RosterDraft} */
 export const createEmptyDraft = (startDate) => ({
   kind: 'rotating',

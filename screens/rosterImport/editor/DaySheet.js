@@ -28,6 +28,10 @@ import { describeReviewReason, formatDutyTimes, getDayName, getWeekdayName } fro
 
 const KIND_OPTIONS = toOptions({ [SHIFT_KIND]: 'Shift', ...DAY_CODE_LABELS });
 
+/** Leave is marked on a date, so a line offers it only where the PDF printed it. */
+const listKindOptions = (day) =>
+  KIND_OPTIONS.filter(({ value }) => value !== 'LEAVE' || day?.day_code === 'LEAVE');
+
 /** Edits one day. `onSave(day, { copyTo, shouldContinue })` gets null for a cleared day. */
 export function DaySheet({
   title,
@@ -72,7 +76,7 @@ export function DaySheet({
             {day?.review && (
               <ReviewDetails review={day.review} dayName={getWeekdayName(firstWeekday, dayIndex)} />
             )}
-            <ChoiceField name="kind" label="This day is" options={KIND_OPTIONS} />
+            <ChoiceField name="kind" label="This day is" options={listKindOptions(day)} />
             {values.kind === 'SPARE' && <SwitchField name="has_times" label="It has set times" />}
             {hasDutyFields(values) && !day && <RecentDuties duties={recentDuties} />}
             {hasDutyFields(values) && <DutyFields />}

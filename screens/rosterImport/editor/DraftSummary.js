@@ -6,7 +6,6 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
 import { Column, Row } from '../../../components/Stack';
 import { formatCount } from '../../../domain/format';
 import { countShifts } from '../../../domain/rosterDraftLines';
@@ -22,18 +21,24 @@ export function DraftSummary({ draft, lines, reviewCount, onChangeLayout }) {
     formatCount(countShifts(lines), 'shift'),
   ].join(' · ');
   return (
-    <Card style={styles.summary}>
-      <ListRow
-        icon={draft.source_file ? 'document-text-outline' : 'options-outline'}
-        title={draft.source_file ?? layout}
-        subtitle={draft.source_file && !isDated ? `${counts}\n${layout}` : counts}
-        accessory={
-          reviewCount > 0 && (
-            <Chip color="warning" icon="alert-circle" label={`${reviewCount} to check`} />
-          )
-        }
-        onPress={isDated ? undefined : onChangeLayout}
+    <Card onPress={isDated ? undefined : onChangeLayout} style={styles.summary}>
+      <Icon
+        name={draft.source_file ? 'document-text-outline' : 'options-outline'}
+        size={24}
+        color="accent"
       />
+      <Column gap="none" isFlexible>
+        <AppText numberOfLines={draft.source_file ? 1 : undefined}>
+          {draft.source_file ?? layout}
+        </AppText>
+        <Row isWrapping justify="space-between" gap="xs">
+          <AppText variant="secondary">{counts}</AppText>
+          {reviewCount > 0 && (
+            <Chip color="warning" icon="alert-circle" label={`${reviewCount} to check`} />
+          )}
+        </Row>
+      </Column>
+      {!isDated && <Icon name="chevron-forward" size={18} color="secondary" />}
     </Card>
   );
 }
@@ -63,6 +68,12 @@ export function UnreadableNotice({ errorCode }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingVertical: 0, paddingHorizontal: spacing.md },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   notice: { gap: 0, paddingBottom: 0, backgroundColor: getTint(colors.warning) },
 });

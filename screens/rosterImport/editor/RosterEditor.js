@@ -14,10 +14,11 @@ import { UserError } from '../../../api/errors';
 import { Banner } from '../../../components/Banner';
 import { Screen } from '../../../components/Screen';
 import { Form, SubmitButton } from '../../../components/form/Form';
+import { TextField } from '../../../components/form/TextField';
 import { useFeedback } from '../../../context/FeedbackContext';
 import { formatCount } from '../../../domain/format';
 import { listDraftLines } from '../../../domain/rosterDraft';
-import { createSettingsSchema } from '../../../domain/rosterDraftForms';
+import { MAX_NAME_LENGTH, createSettingsSchema } from '../../../domain/rosterDraftForms';
 import {
   clearReviewDays,
   isBlankLine,
@@ -81,11 +82,11 @@ function EditorContent({
   content,
   isContentChanged,
   onContentChange,
-  isStored,
+  isStored = false,
   initialLineIndex,
   importErrorCode,
 }) {
-  const { values: settings, dirty, setStatus } = useFormikContext();
+  const { values: settings, dirty, submitCount, setStatus } = useFormikContext();
   const draft = useMemo(() => ({ ...content, settings }), [content, settings]);
   const lines = useMemo(
     () => listDraftLines({ lines: content.lines, settings: { line_count: settings.line_count } }),
@@ -94,8 +95,10 @@ function EditorContent({
   const reviewCount = useMemo(() => listReviewPositions(lines).length, [lines]);
   const selection = useLineSelection({ lines, myLine: settings.my_line, initialLineIndex });
   const [isLayoutOpen, setIsLayoutOpen] = useState(false);
-  const hasChanges = isContentChanged || dirty;
-  const storeDraftNow = useDraftAutosave(draft, hasChanges);
+  // Once a draft is stored it stays current, even if a change is typed back out.
+  const [hasDraft, setHasDraft] = useState(isStored);
+  if (!hasDraft && (isContentChanged || dirty || submitCount > 0)) setHasDraft(true);
+  const storeDraftNow = useDraftAutosave(draft, hasDraft);
 
   /** Lines past the line count stay in the draft, in case the count is raised again. */
   function changeLines(newLines) {
@@ -133,6 +136,9 @@ function EditorContent({
         selection={selection}
         onChange={changeLines}
       />
+      {content.kind === 'rotating' && (
+        <TextField name="name" label="Roster name" maxLength={MAX_NAME_LENGTH} />
+      )}
       {isLayoutOpen && (
         <LayoutSheet
           draft={draft}
@@ -141,7 +147,7 @@ function EditorContent({
         />
       )}
       <LeaveGuard
-        hasDraft={hasChanges || Boolean(isStored)}
+        hasDraft={hasDraft}
         onKeep={() => storeDraftNow(draft)}
         onDiscard={() => storeDraftNow(null)}
       />

@@ -7,6 +7,7 @@ import {
   createEditDraft,
   createEmptyDraft,
   createReuseDraft,
+  getDefaultEditDate,
   getDefaultStartDate,
 } from '../../../domain/rosterDraft';
 import { listRosters } from '../../../domain/rosterVersions';
@@ -54,11 +55,7 @@ function createDraft({ patternId, lineNumber, isReusing }, patterns, today) {
   if (!pattern) return null;
   const roster = listRosters(patterns, today).find(({ id }) => id === pattern.roster_id);
   if (isReusing) return createReuseDraft(pattern, roster, today);
-
-  // A line that was never entered is missing from the past weeks too, so it is filled from the start.
-  const isFillingLine = lineNumber && !pattern.lines.some(({ line_no }) => line_no === lineNumber);
-  const isRunning = pattern.effective_from <= today && roster.status !== 'ended';
-  const from = isRunning && !isFillingLine ? today : pattern.effective_from;
+  const from = getDefaultEditDate(pattern, { roster, lineNumber, today });
   return createEditDraft(pattern, { from, to: roster.to });
 }
 

@@ -12,6 +12,7 @@ import { TextField } from '../../../components/form/TextField';
 import { formatCount, formatDate } from '../../../domain/format';
 import { getPositionOn } from '../../../domain/rosterDraft';
 import { findNumberingGap, isBlankLine } from '../../../domain/rosterDraftLines';
+import { TOUCH_TARGET } from '../../../styles/theme';
 
 const DATE_LIMITS = { minimumDate: '2000-02-01', maximumDate: '2100-12-31' };
 const WEEK_OPTIONS = [
@@ -36,54 +37,27 @@ export function SettingsFields({ draft, lines }) {
   const { values, setFieldValue } = useFormikContext();
   useContinuedRotation(draft);
   const hasNumericLabels = lines.every((line) => /^\d+$/.test(line.label));
-  const startDate = formatDate(values.effective_from);
   return (
     <Column gap="sm">
-      <Row align="flex-start">
-        <TextField name="name" label="Name" style={styles.name} />
-      </Row>
       <Row align="flex-start" isWrapping>
-        <DateField name="effective_from" label="From" style={styles.date} {...DATE_LIMITS} />
-        <Row gap="none" align="flex-start" style={styles.date}>
-          <DateField
-            name="effective_to"
-            label="Until"
-            placeholder="No end date"
-            defaultDate={values.effective_from}
-            {...DATE_LIMITS}
-            minimumDate={values.effective_from}
-            style={styles.name}
-          />
-          {Boolean(values.effective_to) && (
-            <IconButton
-              icon="close-circle"
-              size={20}
-              color="secondary"
-              label="Remove the end date"
-              onPress={() => setFieldValue('effective_to', '')}
-            />
-          )}
-        </Row>
-      </Row>
-      <Row align="flex-start">
         <TextField
           name="line_count"
           label="Lines"
           inputMode="numeric"
           selectTextOnFocus
-          style={styles.name}
+          style={styles.number}
         />
         {lines.length > 1 && (
           <TextField
             name="my_line"
             label="My line"
-            placeholder={`On ${startDate}`}
             inputMode={hasNumericLabels ? 'numeric' : 'text'}
             autoCorrect={false}
             selectTextOnFocus
-            style={styles.name}
+            style={styles.number}
           />
         )}
+        <DateField name="effective_from" label="From" style={styles.date} {...DATE_LIMITS} />
       </Row>
       {draft.days_per_line === 14 && (
         <SegmentedControl
@@ -92,14 +66,44 @@ export function SettingsFields({ draft, lines }) {
           onChange={(weekIndex) => setFieldValue('week_index', weekIndex)}
         />
       )}
-      <AppText variant="secondary">
-        {lines.length > 1
-          ? `“My line” is the one you’re on as of ${startDate}.`
-          : 'One line repeats as a fixed roster. Raise “Lines” if yours rotates.'}
-        {draft.original && ' Days before then stay as they are.'}
-      </AppText>
+      <Row isWrapping>
+        <AppText variant="secondary" style={styles.hint}>
+          {lines.length > 1
+            ? `Give your line as of ${formatDate(values.effective_from)}.`
+            : 'One line repeats. Raise “Lines” if yours rotates.'}
+          {draft.original && ' Earlier days won’t change.'}
+        </AppText>
+        <EndDateField />
+      </Row>
       <LineCountNotices draft={draft} lines={lines} />
     </Column>
+  );
+}
+
+function EndDateField() {
+  const { values, setFieldValue } = useFormikContext();
+  const hasEndDate = Boolean(values.effective_to);
+  return (
+    <Row gap="none" align="flex-start" style={[styles.date, hasEndDate && styles.clearableDate]}>
+      <DateField
+        name="effective_to"
+        label="Until"
+        placeholder="No end date"
+        defaultDate={values.effective_from}
+        minimumDate={values.effective_from}
+        maximumDate={DATE_LIMITS.maximumDate}
+        style={styles.fill}
+      />
+      {hasEndDate && (
+        <IconButton
+          icon="close-circle"
+          size={20}
+          color="secondary"
+          label="Remove the end date"
+          onPress={() => setFieldValue('effective_to', '')}
+        />
+      )}
+    </Row>
   );
 }
 
@@ -125,6 +129,9 @@ function LineCountNotices({ draft, lines }) {
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
-  date: { flexGrow: 1, flexBasis: 150 },
+  number: { flexGrow: 1, flexBasis: 70 },
+  hint: { flexGrow: 2, flexBasis: 148 },
+  date: { flexGrow: 1, flexBasis: 172 },
+  clearableDate: { flexBasis: 172 + TOUCH_TARGET },
+  fill: { flex: 1 },
 });

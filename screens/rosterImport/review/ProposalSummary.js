@@ -30,6 +30,7 @@ function listWarnings({ draft, pattern, patterns, period }, today) {
 export function ProposalSummary({ proposal, today }) {
   const { draft, pattern, period } = proposal;
   const lines = listDraftLines(draft);
+  const week = draft.days_per_line === 14 ? `, week ${draft.settings.week_index + 1},` : '';
   return (
     <>
       <Card variant="highlight">
@@ -38,7 +39,7 @@ export function ProposalSummary({ proposal, today }) {
         </AppText>
         <AppText variant="title">
           {pattern
-            ? `Line ${lines[pattern.anchor_line - 1].label} on ${formatDate(period.from)}`
+            ? `Line ${lines[pattern.anchor_line - 1].label}${week} on ${formatDate(period.from)}`
             : formatCount(countShifts(lines), 'dated shift')}
         </AppText>
         <AppText variant="secondary" color="highlightText">

@@ -79,7 +79,7 @@ export function RosterListScreen({ navigation }) {
           <EmptyState
             icon="list-outline"
             title="No roster lines yet"
-            message="Add your depot’s roster once, and your line moves on by itself."
+            message="Add your depot’s roster once, and your line moves on by itself. A roster with dates goes straight to your week instead."
           />
         }
       />

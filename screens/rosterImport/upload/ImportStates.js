@@ -18,9 +18,9 @@ export function ImportIntroduction() {
       <OfflineBanner message="Reading a PDF needs a connection. You can still type your lines." />
       <Card variant="highlight">
         <Icon name="calendar-outline" size={32} color="accent" />
-        <AppText variant="title">Add it once, and it rotates by itself</AppText>
+        <AppText variant="title">Add it once, and it rotates</AppText>
         <AppText color="highlightText">
-          Choose the roster PDF from your depot, up to {MAX_UPLOAD_MEGABYTES} MB.
+          Choose your depot’s roster PDF (up to {MAX_UPLOAD_MEGABYTES}&nbsp;MB).
         </AppText>
       </Card>
       <ListCard>
