@@ -12,6 +12,7 @@ from starlette.exceptions import HTTPException
 
 import dutyline.models  # noqa: F401  Registers every table, so that foreign keys resolve.
 from dutyline.accounts.router import router as accounts_router
+from dutyline.body_limit import BodyLimitMiddleware
 from dutyline.chat.router import router as chat_router
 from dutyline.checks.router import router as checks_router
 from dutyline.config import get_settings
@@ -28,8 +29,6 @@ from dutyline.swaps.router import router as swaps_router
 from dutyline.sync.router import router as sync_router
 
 logger = logging.getLogger(__name__)
-
-MAX_BODY_BYTES = 5 * 1024 * 1024
 
 ROUTERS = [
     health_router,
@@ -80,10 +79,10 @@ def build_api() -> FastAPI:
     app = FastAPI(
         title="Dutyline",
         version=version("dutyline"),
-        max_body_size=MAX_BODY_BYTES,
         responses={"4XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
     )
+    app.add_middleware(BodyLimitMiddleware)
     add_exception_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

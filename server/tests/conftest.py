@@ -1,9 +1,13 @@
 """Gives the test run its own migrated database, Redis namespace and media directory."""
 
 import os
+import socket
+import subprocess
+import sys
 from pathlib import Path
 from uuid import uuid4
 
+import httpx2
 import psycopg
 import pytest
 from alembic import command
@@ -15,6 +19,8 @@ from sqlalchemy import make_url
 from dutyline.database import get_api_engine
 from dutyline.main import create_app
 from tests.factories import create_depot, create_signed_in_user
+
+API_STARTUP_TIMEOUT_SECONDS = 90
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -52,6 +58,24 @@ async def client(environment):
     async with AsyncClient(transport=transport, base_url="http://test") as http_client:
         yield http_client
     await get_api_engine().dispose()
+
+
+@pytest.fixture(scope="session")
+def api_url(environment):
+    """Serve the API from its own uvicorn process. Requests wait in the backlog until it starts."""
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        arguments = ["--factory", "dutyline.main:create_app", "--log-level", "warning"]
+        process = subprocess.Popen(
+            [sys.executable, "-m", "uvicorn", *arguments, "--fd", str(listener.fileno())],
+            pass_fds=[listener.fileno()],
+        )
+        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+    try:
+        httpx2.get(f"{url}/health", trust_env=False, timeout=API_STARTUP_TIMEOUT_SECONDS)
+        yield url
+    finally:
+        process.kill()
+        process.wait()
 
 
 @pytest.fixture

@@ -1,16 +1,15 @@
-import sys
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Form, UploadFile
 from fastapi.responses import FileResponse
 
+from dutyline.body_limit import create_upload_route_class
 from dutyline.database import begin_transaction, get_api_engine
 from dutyline.dependencies import BearerCredentials, UserContext, get_user_context
 from dutyline.photos.images import convert_photo_in_thread
 from dutyline.photos.schemas import PhotoResponse, PhotoSize
 from dutyline.photos.service import find_photo_path, reject_excess_uploads, store_photo
-from dutyline.upload_limit import create_upload_route_class
 
 MAX_PHOTO_MEGABYTES = 10
 
@@ -20,7 +19,6 @@ router = APIRouter(
     route_class=create_upload_route_class(
         MAX_PHOTO_MEGABYTES, f"A photo can be up to {MAX_PHOTO_MEGABYTES} MB."
     ),
-    max_body_size=sys.maxsize,
 )
 
 

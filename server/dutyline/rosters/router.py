@@ -1,22 +1,19 @@
-import sys
 from uuid import UUID
 
 from fastapi import APIRouter, UploadFile
 
+from dutyline.body_limit import create_upload_route_class
 from dutyline.dependencies import UserContext
 from dutyline.rosters.import_schemas import RosterImportResponse
 from dutyline.rosters.import_service import create_import, find_import
-from dutyline.upload_limit import create_upload_route_class
 
 MAX_UPLOAD_MEGABYTES = 20
 
-# The route class enforces the size limit in place of the application's `max_body_size`.
 router = APIRouter(
     tags=["rosters"],
     route_class=create_upload_route_class(
         MAX_UPLOAD_MEGABYTES, f"Roster PDFs can be up to {MAX_UPLOAD_MEGABYTES} MB in all."
     ),
-    max_body_size=sys.maxsize,
 )
 
 
