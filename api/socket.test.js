@@ -13,7 +13,6 @@ function connectClient() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  FakeWebSocket.install();
 });
 afterEach(() => jest.useRealTimers());
 

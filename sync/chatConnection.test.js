@@ -9,7 +9,6 @@ import { createTestAccount } from '../test/account';
 import { OWN_ADDRESS, buildMessage, buildMessages, buildThread, mockHistory } from '../test/chat';
 
 let stopConnection;
-beforeEach(FakeWebSocket.install);
 afterEach(() => stopConnection?.());
 
 /** Opens an account that has stored `history`, with a socket that is still connecting. */

@@ -39,7 +39,6 @@ function openSocket(account) {
 const refuseMessages = (server) =>
   server.onPost('/chat/messages').reply(409, { code: 'depot_changed', message: 'Wrong depot.' });
 
-beforeEach(FakeWebSocket.install);
 afterEach(() => {
   delete globalThis.notificationPermissions;
   act(() => focusManager.setFocused(undefined));

@@ -24,7 +24,6 @@ const renderInbox = (items, options) =>
     ...options,
   });
 
-beforeEach(FakeWebSocket.install);
 afterEach(() => delete globalThis.notificationPermissions);
 
 it('shows each thread’s driver, unread count and latest message', async () => {

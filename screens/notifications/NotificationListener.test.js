@@ -31,7 +31,6 @@ const renderListener = (notifications = []) =>
   });
 
 beforeEach(() => {
-  FakeWebSocket.install();
   globalThis.sentNotifications = [];
 });
 
