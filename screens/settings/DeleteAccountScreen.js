@@ -9,6 +9,7 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useRuntime } from '../../context/RuntimeContext';
 import { DELETE_ACCOUNT_SCHEMA } from '../../domain/accountForms';
 import { deleteAccount } from '../../services/account.service';
+import { useSettings } from '../../services/profile.service';
 
 const CONFIRMATION = {
   title: 'Delete your account?',
@@ -20,6 +21,7 @@ const CONFIRMATION = {
 
 export function DeleteAccountScreen() {
   const runtime = useRuntime();
+  const { profile } = useSettings();
   const { confirm } = useFeedback();
 
   async function handleSubmit({ current_pin: pin }, helpers) {
@@ -61,6 +63,13 @@ export function DeleteAccountScreen() {
             title="Your email is free to use again"
             subtitle="Signing in with it starts a new, empty account."
           />
+          {profile.role === 'admin' && (
+            <ListRow
+              icon="chatbubbles-outline"
+              title="Drivers keep your replies"
+              subtitle="What you wrote as an admin stays in their chats, without your name or photos."
+            />
+          )}
         </ListCard>
       </Screen>
     </Form>

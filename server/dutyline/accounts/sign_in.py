@@ -48,9 +48,14 @@ async def is_user_deleted(session: AsyncSession, user_id: UUID | None) -> bool:
     return user_id is not None and await session.get(AccountTombstone, user_id) is not None
 
 
+async def is_user_id_taken(session: AsyncSession, user_id: UUID) -> bool:
+    user = await session.get(User, user_id)
+    return user is not None or await is_user_deleted(session, user_id)
+
+
 async def create_user(session: AsyncSession, request: VerifyRequest) -> User:
     user_id = request.previous_user_id
-    if not user_id or await session.get(User, user_id) or await is_user_deleted(session, user_id):
+    if user_id is None or await is_user_id_taken(session, user_id):
         user_id = uuid4()
     user = User(id=user_id, email=request.email, employee_id=request.employee_id, role="driver")
     session.add(user)
