@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -45,6 +46,8 @@ const getIfPositioned = (item) => (item?.lat == null ? null : item);
 /** Shows the depot's circle and a check's pin. Either may be absent or have no position. */
 export function DepotMap({ depot, check }) {
   const { PageView } = useDevice().mapPage;
+  // A covered screen releases its WebView, so that only one exists at a time.
+  const isFocused = useIsFocused();
   const { data: template, isError, refetch } = useMapHtml();
   const scene = buildScene(getIfPositioned(depot), getIfPositioned(check));
   // With `<` escaped, no text can close the script element that holds the JSON.
@@ -73,7 +76,8 @@ export function DepotMap({ depot, check }) {
         aria-label={`Map: ${(scene.pin ?? scene.depot).label}`}
         style={styles.map}
       >
-        {html ? <PageView html={html} style={styles.page} /> : <LoadingState />}
+        {!html && <LoadingState />}
+        {html && isFocused && <PageView html={html} style={styles.page} />}
       </View>
       <AppText variant="label" color="secondary" align="right" style={styles.credit}>
         © OpenStreetMap contributors · GeoNames · Leaflet

@@ -1,0 +1,5 @@
+import { OfflineBanner } from '../../components/OfflineBanner';
+
+export function AdminOfflineBanner() {
+  return <OfflineBanner message="The admin console needs a connection." />;
+}

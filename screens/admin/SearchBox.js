@@ -1,0 +1,17 @@
+import { TextBox } from '../../components/form/TextField';
+
+const MAX_SEARCH_LENGTH = 80;
+
+/** `search` is the result of `useSearch`. */
+export function SearchBox({ label, search }) {
+  return (
+    <TextBox
+      label={label}
+      value={search.text}
+      onChangeText={search.setText}
+      maxLength={MAX_SEARCH_LENGTH}
+      autoCorrect={false}
+      returnKeyType="search"
+    />
+  );
+}
