@@ -5,7 +5,8 @@ import { enterCode, enterWrongPins, requestCode, searchDepots } from './support/
 import { test } from './support/fixtures';
 import { captureScreen } from './support/screenshots';
 import { enterPin } from './support/signIn';
-import { signIn } from '../dev/testAccounts.mjs';
+import { createRecords, pushMutations, signIn } from '../dev/testAccounts.mjs';
+import { buildRateTable } from '../test/builders';
 
 const waitForText = (page, text) => getVisibleText(page, text).first().waitFor();
 
@@ -92,4 +93,16 @@ test('settings and the PIN pad', async ({ createDriver, openPhone, services }) =
   await enterWrongPins(page, 2);
   await waitForText(page, 'We sent');
   await captureScreen(page, 'auth-lockout');
+});
+
+test('a driver without a depot', async ({ openPhone, services }) => {
+  const user = await signIn(services, { email: 'no.depot@example.com', employee_id: 'D3301' });
+  const fields = { name: 'Test Driver' };
+  await pushMutations(user, [
+    { record_type: 'profile', record_id: user.id, operation: 'update', fields },
+  ]);
+  await createRecords(user, { rate_table: [buildRateTable()] });
+  const page = await openPhone({ user });
+  await waitForText(page, 'You’re no longer in a depot');
+  await captureScreen(page, 'auth-no-depot');
 });

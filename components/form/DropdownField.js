@@ -121,6 +121,8 @@ const styles = StyleSheet.create({
     fontSize: 16,
     borderRadius: radius.control,
     borderColor: colors.muted,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
     color: colors.text,
   },
   option: {
