@@ -45,7 +45,7 @@ const SECTIONS = [
       'It’s independent of every bus operator and transport authority, and has no access to your employer’s systems',
       'There’s no advertising, analytics or crash reporting, and nothing is sold or shared',
       'Your records are encrypted on their way to the server. Whoever runs that server can reach its database.',
-      'If you change depot, your old depot’s admins keep the checks, incidents and chat from your time there',
+      'If you change depot or an admin removes you, that depot’s admins keep the checks, incidents and chat from your time there. If you’re removed, they also see your name until they allow you back.',
       'You can delete your account and everything in it at any time, in Settings',
     ],
   },
