@@ -3,10 +3,14 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
+import { require as requireSource } from 'tsx/cjs/api';
+
 import { DATABASE_URL, REDIS_URL, ROOT_DIRECTORY } from './environment.mjs';
 import { findMissingPrerequisite } from './prerequisites.mjs';
-import { TEST_LOGINS, seedIfEmpty } from './seed.js';
 import { startStack } from './stack.mjs';
+
+// The seed uses the app's modules, whose imports Node cannot resolve by itself.
+const { TEST_LOGINS, seedIfEmpty } = requireSource('./seed.js', import.meta.url);
 
 const apiPort = Number(process.env.API_PORT ?? 8000);
 
