@@ -7,7 +7,15 @@ import { Touchable } from './Touchable';
 import { TOUCH_TARGET } from '../styles/theme';
 
 /** `onStep` gets -1 or 1. `unit`, such as `week`, names the buttons. */
-export function PeriodNavigator({ title, subtitle, unit, onStep, onTitlePress, style }) {
+export function PeriodNavigator({
+  title,
+  subtitle,
+  unit,
+  onStep,
+  onTitlePress,
+  isNextDisabled,
+  style,
+}) {
   return (
     <Row gap="none" style={style}>
       <IconButton
@@ -30,6 +38,7 @@ export function PeriodNavigator({ title, subtitle, unit, onStep, onTitlePress, s
         icon="chevron-forward"
         size={20}
         label={`Next ${unit}`}
+        disabled={isNextDisabled}
         onPress={() => onStep(1)}
       />
     </Row>

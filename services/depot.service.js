@@ -1,13 +1,13 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import isEqual from 'lodash/isEqual';
 
 import { useLocalValue } from './localQuery';
-import { useSettings } from './profile.service';
+import { CACHED_DEPOT_KEY, useSettings } from './profile.service';
 import { useAccount } from '../context/AccountContext';
 
 /** @typedef {import('../api/schema').components['schemas']['DepotDetails']} Depot */
 
 export const DEPOT_QUERY_KEY = ['depot'];
-const CACHED_DEPOT_KEY = 'depot';
 const DEPOT_STALE_TIME_MS = 60_000;
 
 /**
@@ -23,7 +23,9 @@ export function useDepot() {
     async queryFn() {
       if (!depotId) return null;
       const { data: depot } = await api.get('/profile/depot');
-      await store.setValue(CACHED_DEPOT_KEY, depot);
+      if (!isEqual(depot, await store.getValue(CACHED_DEPOT_KEY))) {
+        await store.setValue(CACHED_DEPOT_KEY, depot);
+      }
       return depot;
     },
     staleTime: DEPOT_STALE_TIME_MS,

@@ -4,7 +4,9 @@ import { findRateTable } from '../domain/rates';
 import { deriveRecordId } from '../domain/recordIds';
 import { TIME_ZONE_BY_STATE, instantToWallClock } from '../domain/timeZone';
 
-export const SETTINGS_TOPICS = ['profile', 'preferences', 'rate_table'];
+/** The local value that holds the depot as it was last fetched. */
+export const CACHED_DEPOT_KEY = 'depot';
+export const SETTINGS_TOPICS = ['profile', 'preferences', 'rate_table', CACHED_DEPOT_KEY];
 
 const DEFAULT_PREFERENCES = {
   time_zone: null,
@@ -25,7 +27,8 @@ export async function loadSettings({ store, userId }) {
     (await store.get('preferences', getPreferencesId(userId))) ?? DEFAULT_PREFERENCES;
   const today = getDatePart(instantToWallClock(Date.now(), TIME_ZONE_BY_STATE.NSW));
   const rateTable = findRateTable(rateTables, today) ?? null;
-  const timeZone = preferences.time_zone ?? TIME_ZONE_BY_STATE[rateTable?.holiday_state ?? 'NSW'];
+  const state = rateTable?.holiday_state ?? (await store.getValue(CACHED_DEPOT_KEY))?.state;
+  const timeZone = preferences.time_zone ?? TIME_ZONE_BY_STATE[state ?? 'NSW'];
   return { profile, preferences, rateTables, rateTable, timeZone };
 }
 

@@ -9,7 +9,8 @@ import { useAccount } from '../context/AccountContext';
 
 export const MAX_UPLOAD_MEGABYTES = 20;
 // The server allows 30 s of parsing. The remainder is time in its queue.
-export const PARSE_TIMEOUT_MS = 45_000;
+// Longer than the server takes to give up on a PDF that hangs its parser.
+export const PARSE_TIMEOUT_MS = 60_000;
 const UPLOAD_TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 400;
 const TOO_LARGE_IMPORT = { status: 'failed', error_code: 'too_large' };

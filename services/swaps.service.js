@@ -1,37 +1,21 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useDepot } from './depot.service';
 import { useServerPages } from './pagedQuery';
 import { useSettings } from './profile.service';
+import { useRefreshOptions, useServerQuery } from './serverQuery';
 import { storeShiftsAround, uploadShiftsAround } from './swapShifts.service';
 import { useIsOnline } from './sync.service';
 import { useAccount } from '../context/AccountContext';
 import { listSwapDates } from '../domain/swapStatus';
 
-const REFRESH_INTERVAL_MS = 15_000;
 const SUMMARY_PATH = '/swaps/summary';
 // The record types whose changes can generate a shift that the server does not have.
 const ROSTER_TOPICS = ['roster_pattern', 'leave_entry'];
 
 const getSwapPath = (swapId) => `/swaps/${swapId}`;
 const isSwapQuery = ({ queryKey: [path] }) => String(path).startsWith('/swaps');
-
-/** New offers send no notification, so a screen polls while it is focused and on each return. */
-const useRefreshOptions = () => ({
-  subscribed: useIsFocused(),
-  refetchInterval: REFRESH_INTERVAL_MS,
-});
-
-function useServerQuery(path, options) {
-  const { api } = useAccount();
-  return useQuery({
-    queryKey: [path],
-    queryFn: async ({ signal }) => (await api.get(path, { signal })).data,
-    ...options,
-  });
-}
 
 /** `listName` is `offers` or `mine`, or for an admin `pending` or `history`. */
 export const useSwapList = (listName, params) =>
