@@ -45,7 +45,7 @@ async def fetch_page(
 ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
     """Return the rows of `query` after `cursor`, and the next cursor or None on the last page.
 
-    Each row has the columns of `query`, which must have no ordering of its own.
+    Each row has the columns of `query`, which must have distinct names and no ordering.
     """
     column_count = len(query.column_descriptions)
     if cursor is not None:
