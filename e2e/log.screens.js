@@ -78,6 +78,7 @@ test('a driver’s checks and incidents', async ({ createDriver, openPhone }) =>
   const page = await openPhone({ user: driver, now: NOW });
 
   await openTab(page, 'Log');
+  await getVisibleText(page, 'In progress').waitFor();
   await captureScreen(page, 'log-checks');
   await pressButton(page, /Mirrors and wheelchair ramp failed/);
   await captureScreen(page, 'log-check-detail');

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { ActionTile } from '../../components/ActionTile';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PagedList } from '../../components/PagedList';
@@ -18,7 +17,7 @@ import { CheckCard } from '../checks/CheckCard';
 import { IncidentCard } from '../incidents/IncidentCard';
 
 const LIST_OPTIONS = [
-  { value: 'checks', label: 'Bus checks' },
+  { value: 'checks', label: 'Checks' },
   { value: 'incidents', label: 'Incidents' },
 ];
 
@@ -72,20 +71,9 @@ export function LogScreen({ navigation }) {
         emptyState={<EmptyState {...EMPTY_STATES[listName]} />}
         header={
           <Column>
-            <Row isWrapping>
-              <Button
-                icon="clipboard-outline"
-                label="Bus check"
-                onPress={openCheckForm}
-                style={styles.action}
-              />
-              <Button
-                variant="outline"
-                icon="warning-outline"
-                label="Log incident"
-                onPress={openIncidentForm}
-                style={styles.action}
-              />
+            <Row>
+              <ActionTile icon="clipboard-outline" label="Bus check" onPress={openCheckForm} />
+              <ActionTile icon="warning-outline" label="Log incident" onPress={openIncidentForm} />
             </Row>
             <SegmentedControl options={LIST_OPTIONS} value={listName} onChange={setListName} />
             <DraftBanner draftKey={CHECK_DRAFT_KEY} noun="bus check" onOpen={openCheckForm} />
@@ -110,7 +98,3 @@ function DraftBanner({ draftKey, noun, onOpen }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-});
