@@ -7,11 +7,11 @@ import getPort from 'get-port';
 import { runSql } from '../dev/postgres.mjs';
 import { startApi } from '../dev/stack.mjs';
 import { receiveSignInCode } from '../dev/testAccounts.mjs';
+import { openMenuItem, pressButton } from './support/actions';
 import { choosePin, enterCode, enterWrongPins } from './support/emailSignIn';
 import { test as base, expect } from './support/fixtures';
 import { createDepotUsers, logIncident } from './support/log';
 import { relaunchApp } from './support/signIn';
-import { openMenuItem, pressButton } from './support/actions';
 
 const test = base.extend({
   /** The phone is offline, with the incident queued. */
