@@ -11,9 +11,3 @@ export async function uploadPhoto({ api, device, userId }, photoId) {
   form.append('file', file);
   return (await api.post('/photos', form, { userId, timeout: PHOTO_TRANSFER_TIMEOUT_MS })).data;
 }
-
-/** Filters out the ids of photos that the user discarded after the server refused them. */
-export async function listSendablePhotoIds(store, photoIds) {
-  const photos = await store.list('photo', { ids: photoIds });
-  return photoIds.filter((id) => photos.some((photo) => photo.id === id));
-}
