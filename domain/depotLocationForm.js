@@ -8,15 +8,15 @@ const MAX_RADIUS_M = 5000;
 
 function describeLikelyCause({ lat, lng }) {
   if (isInAustralia({ lat: -lat, lng })) {
-    return `The latitude needs a minus sign or an S: ${formatCoordinates({ lat: -lat, lng })}`;
+    return `The latitude needs a minus sign. Try ${formatCoordinates({ lat: -lat, lng })}`;
   }
   const unsigned = { lat: -Math.abs(lat), lng: Math.abs(lng) };
   if (isInAustralia(unsigned)) {
-    return `The longitude is east, with no minus sign: ${formatCoordinates(unsigned)}`;
+    return `The longitude is east, with no minus sign. Try ${formatCoordinates(unsigned)}`;
   }
   const swapped = { lat: -Math.abs(lng), lng: Math.abs(lat) };
   if (isInAustralia(swapped)) {
-    return `The numbers look swapped. Latitude comes first: ${formatCoordinates(swapped)}`;
+    return `The numbers look swapped. Try ${formatCoordinates(swapped)}`;
   }
   return 'Check for a missing digit. Latitude is from -9 to -44, and longitude from 112 to 154.';
 }

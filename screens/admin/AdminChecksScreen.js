@@ -62,6 +62,7 @@ export function AdminChecksScreen({ navigation }) {
         <AdminList
           query={query}
           header={header}
+          scrollKey={`${day.date}/${search.isOpen}`}
           onRefresh={() =>
             Promise.all([query.refetch(), summaryQuery.refetch(), depotQuery.refetch()])
           }

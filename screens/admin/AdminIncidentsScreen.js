@@ -30,6 +30,7 @@ export function AdminIncidentsScreen({ navigation }) {
     <AdminTabScreen title="Incidents" search={search} onCloseSearch={clearSearch}>
       <AdminList
         query={query}
+        scrollKey={search.isOpen}
         header={search.isOpen && <IncidentSearch search={search} type={type} onType={setType} />}
         renderItem={({ item: incident }) => (
           <IncidentCard

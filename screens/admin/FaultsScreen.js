@@ -41,6 +41,7 @@ export function FaultsScreen({ navigation }) {
     <AdminTabScreen title="Faults" search={search}>
       <AdminList
         query={query}
+        scrollKey={search.isOpen}
         header={
           <>
             {search.isOpen && <SearchBox label="Fleet number" search={search} />}

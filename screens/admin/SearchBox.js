@@ -7,6 +7,7 @@ export function SearchBox({ label, search }) {
   return (
     <TextBox
       label={label}
+      placeholder="Search"
       value={search.text}
       onChangeText={search.setText}
       maxLength={MAX_SEARCH_LENGTH}

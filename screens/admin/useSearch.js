@@ -9,9 +9,10 @@ export function useSearch() {
   const [term, setTerm] = useState('');
 
   useEffect(() => {
+    if (text.trim() === term) return undefined;
     const timer = setTimeout(() => setTerm(text.trim()), DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [text]);
+  }, [text, term]);
 
   function close() {
     setIsOpen(false);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { CheckLocation } from './CheckLocation';
 import { LocationBadge } from './LocationBadge';
@@ -11,7 +11,7 @@ import { Touchable } from '../../../components/Touchable';
 import { CHECK_KIND_LABELS, describeCheckResult, listFailedItems } from '../../../domain/checks';
 import { formatCount, formatTime } from '../../../domain/format';
 import { instantToWallClock } from '../../../domain/timeZone';
-import { spacing } from '../../../styles/theme';
+import { colors, spacing } from '../../../styles/theme';
 import { useFormatInstant } from '../../log/useFormatInstant';
 
 function useOpenCheck(check) {
@@ -34,9 +34,7 @@ function CheckSummary({ check, timeZone }) {
       </Row>
       <AppText variant="secondary">
         {`${CHECK_KIND_LABELS[check.kind]} · ${time} · ${check.driver_name} · `}
-        <AppText variant="secondary" color={hasFaults ? 'error' : 'secondary'}>
-          {describeCheckResult(check.items)}
-        </AppText>
+        <Text style={hasFaults && styles.failed}>{describeCheckResult(check.items)}</Text>
       </AppText>
     </Column>
   );
@@ -68,8 +66,8 @@ export function ExpandableCheckCard({ check, depot, timeZone, isExpanded, onTogg
       </Touchable>
       {isExpanded && (
         <Column gap="sm" style={styles.details}>
-          <CheckLocation check={check} depot={depot} />
           <CheckNote check={check} />
+          <CheckLocation check={check} depot={depot} />
           <Button
             variant="outline"
             label={
@@ -85,6 +83,7 @@ export function ExpandableCheckCard({ check, depot, timeZone, isExpanded, onTogg
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 0, paddingVertical: 0, gap: 0 },
+  failed: { color: colors.error },
   summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   details: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
