@@ -1,10 +1,10 @@
 // Sample accounts for development. Their sign-in codes are printed by `npm run dev`.
+import { runSql } from './postgres.mjs';
+import { createUser } from './testAccounts.mjs';
 import { addDays, getDatePart, getWeekRange } from '../domain/calendar';
 import { instantToWallClock } from '../domain/timeZone';
 import { buildManualShift, buildRateTable } from '../test/builders';
 import { buildSampleRoster } from '../test/sampleRoster';
-import { runSql } from './postgres.mjs';
-import { createUser } from './testAccounts.mjs';
 
 export const TEST_LOGINS = {
   driver: { email: 'driver@example.com', employee_id: 'D1001', name: 'Sample Driver' },

@@ -1,12 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useLocalQuery } from './localQuery';
+import { SETTINGS_TOPICS, loadSettings } from './profile.service';
+import { SCHEDULE_TOPICS, loadSchedule } from './schedule.service';
 import { useAccount } from '../context/AccountContext';
 import { addDays, getDatePart } from '../domain/calendar';
 import { planReminders } from '../domain/reminders';
 import { instantToWallClock } from '../domain/timeZone';
-import { useLocalQuery } from './localQuery';
-import { SETTINGS_TOPICS, loadSettings } from './profile.service';
-import { SCHEDULE_TOPICS, loadSchedule } from './schedule.service';
 
 const LOOKAHEAD_DAYS = 120;
 const PERMISSIONS_QUERY_KEY = ['notificationPermissions'];

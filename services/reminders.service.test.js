@@ -1,8 +1,8 @@
+import { updatePreferences } from './profile.service';
+import { reconcileReminders } from './reminders.service';
 import * as notifications from '../dev/fakes/notifications';
 import { createTestAccount } from '../test/account';
 import { buildManualShift, buildPattern } from '../test/builders';
-import { updatePreferences } from './profile.service';
-import { reconcileReminders } from './reminders.service';
 
 const NOW = '2027-01-11T09:00+11:00';
 

@@ -1,7 +1,7 @@
-import { createTestAccount } from '../test/account';
-import { USER_ID, buildManualShift } from '../test/builders';
 import { getBackoffDelay } from './backoff';
 import { discardUpload, listUploads } from './outboxReview';
+import { createTestAccount } from '../test/account';
+import { USER_ID, buildManualShift } from '../test/builders';
 
 const OTHER_USER_ID = '9c1d7f20-5b6a-4c3e-8f49-0a2b4c6d8e03';
 const shift = buildManualShift('2027-03-01', '08:00-12:00');

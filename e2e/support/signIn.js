@@ -10,6 +10,8 @@ const PIN_SALT = 'test-salt';
 export const storeSignIn = (context, user) =>
   context.addInitScript(
     (credentials) => {
+      // The script also runs in the map's sandboxed frame, which has no storage.
+      if (window !== window.top) return;
       if (!localStorage.getItem('credentials')) localStorage.setItem('credentials', credentials);
     },
     JSON.stringify({

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { ReminderSettingsScreen } from './ReminderSettingsScreen';
 import { buildManualShift } from '../../test/builders';
 import { renderScreen } from '../../test/renderScreen';
-import { ReminderSettingsScreen } from './ReminderSettingsScreen';
 
 const options = {
   now: '2027-01-11T09:00+11:00',

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { RestoreGate } from './RestoreGate';
 import { AppText } from '../../components/AppText';
 import { buildManualShift } from '../../test/builders';
 import { renderScreen } from '../../test/renderScreen';
-import { RestoreGate } from './RestoreGate';
 
 const GatedScreen = () => (
   <RestoreGate>
