@@ -1,6 +1,9 @@
 """The FastAPI application. Serve it with `uvicorn --factory dutyline.main:create_app`."""
 
+import gc
 import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI, Request
@@ -74,11 +77,20 @@ def add_exception_handlers(app: FastAPI) -> None:
         )
 
 
+@asynccontextmanager
+async def freeze_startup_objects(app: FastAPI) -> AsyncIterator[None]:
+    """Exempt the imported modules from garbage collection, whose full passes pause all requests."""
+    gc.collect()
+    gc.freeze()
+    yield
+
+
 def build_api() -> FastAPI:
     """Assemble the routes. This reads no settings, so the OpenAPI file can be written anywhere."""
     app = FastAPI(
         title="Dutyline",
         version=version("dutyline"),
+        lifespan=freeze_startup_objects,
         responses={"4XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
     )

@@ -23,6 +23,16 @@ def secure_table(table_name: str, privileges: str | None = None, **policies: str
         )
 
 
+def hide_from_planner(condition: str) -> str:
+    """Return an equivalent policy condition that the planner neither estimates nor indexes.
+
+    A list query repeats its policy's condition. Counting both, the planner expects about one row,
+    and sorts the whole list instead of reading a page from an index. Every query on a table with
+    such a policy must have an indexed condition of its own.
+    """
+    return f"coalesce({condition}, false)"
+
+
 def track_changes(table_name: str, record_type: str, owner_column: str = "user_id") -> None:
     """Write every change of the table to its owner's change log as `record_type`."""
     op.execute(

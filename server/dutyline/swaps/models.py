@@ -35,6 +35,13 @@ class Swap(Base):
     __tablename__ = "swaps"
     __table_args__ = (
         Index(None, "depot_id", "status", "expires_at"),
+        Index(
+            "ix_swaps_history",
+            "depot_id",
+            text("coalesce(closed_at, expires_at)"),
+            "id",
+            postgresql_where=text("submitted_at IS NOT NULL"),
+        ),
         Index(None, "expires_at", postgresql_where=text("closed_at IS NULL")),
         Index(
             "uq_swaps_undecided_shift_id",

@@ -37,7 +37,6 @@ async def apply_mutation(context: RequestContext, mutation: Mutation) -> None:
             raise ApiError(404, "not_found", "The server has no such record.")
         case "delete", [row]:
             await service.delete_row(context, row)
-    context.session.add(AppliedMutation(user_id=context.user_id, id=mutation.id))
 
 
 async def try_mutation(context: RequestContext, mutation: Mutation) -> ApiError | None:
@@ -71,6 +70,7 @@ async def push_mutations(context: RequestContext, request: PushRequest) -> PushR
     )
 
     results = []
+    new_applied_rows = []
     failed_record_ids: set[UUID] = set()
     for mutation in request.mutations:
         if mutation.id in applied_ids:
@@ -82,9 +82,11 @@ async def push_mutations(context: RequestContext, request: PushRequest) -> PushR
         else:
             result = MutationResult(id=mutation.id, status="applied")
             applied_ids.add(mutation.id)
+            new_applied_rows.append(AppliedMutation(user_id=context.user_id, id=mutation.id))
         if result.status != "applied":
             failed_record_ids.add(mutation.record_id)
         results.append(result)
+    context.session.add_all(new_applied_rows)
 
     entries = await context.session.scalars(
         select(SyncChange).where(

@@ -6,7 +6,7 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects.postgresql import JSONB
 
-from migrations.operations import create_timestamp_column, secure_table
+from migrations.operations import create_timestamp_column, hide_from_planner, secure_table
 
 revision = "0007"
 down_revision = "0006"
@@ -43,6 +43,12 @@ def upgrade() -> None:
         sa.Column("decline_reason", sa.Text),
     )
     op.create_index(None, "swaps", ["depot_id", "status", "expires_at"])
+    op.create_index(
+        "ix_swaps_history",
+        "swaps",
+        ["depot_id", sa.text("coalesce(closed_at, expires_at)"), "id"],
+        postgresql_where=sa.text("submitted_at IS NOT NULL"),
+    )
     is_undecided = sa.text("closed_at IS NULL")
     op.create_index(None, "swaps", ["expires_at"], postgresql_where=is_undecided)
     op.create_index(
@@ -56,10 +62,10 @@ def upgrade() -> None:
     secure_table(
         "swaps",
         "SELECT",
-        select="""
+        select=hide_from_planner("""
             offerer_id = request_user_id()
             OR taker_id = request_user_id()
             OR depot_id = request_admin_depot_id()
             OR (depot_id = request_depot_id() AND status = 'open')
-        """,
+        """),
     )

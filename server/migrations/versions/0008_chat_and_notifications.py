@@ -3,7 +3,12 @@
 import sqlalchemy as sa
 from alembic import op
 
-from migrations.operations import create_timestamp_column, create_user_id_column, secure_table
+from migrations.operations import (
+    create_timestamp_column,
+    create_user_id_column,
+    hide_from_planner,
+    secure_table,
+)
 
 revision = "0008"
 down_revision = "0007"
@@ -82,7 +87,7 @@ def create_message_table() -> None:
     secure_table(
         "messages",
         "SELECT, INSERT, UPDATE (read_at)",
-        select=f"thread_driver_id = request_user_id() OR {IS_DEPOT_ADMIN}",
+        select=hide_from_planner(f"thread_driver_id = request_user_id() OR {IS_DEPOT_ADMIN}"),
         insert=f"sender_id = request_user_id() AND CASE sender_role "
         f"WHEN 'driver' THEN {is_current_driver} ELSE {IS_DEPOT_ADMIN} END",
         update=f"({is_current_driver}) OR {IS_DEPOT_ADMIN}",
