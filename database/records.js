@@ -9,10 +9,16 @@ const stringifyJson = (value) => (value === null ? null : JSON.stringify(value))
  */
 export async function selectRecords(connection, recordType, filters = {}) {
   const { ids, parentIds, from, to, isDescending = false, limit = -1, offset = 0 } = filters;
+  if (ids?.length === 0 || parentIds?.length === 0) return [];
+
+  // Only an equality lets SQLite read one parent's records from the index already in order.
+  const hasOneParent = parentIds?.length === 1;
   const conditions = [
     ['record_type = ?', recordType],
     ['id IN (SELECT value FROM json_each(?))', ids && JSON.stringify(ids)],
-    ['parent_id IN (SELECT value FROM json_each(?))', parentIds && JSON.stringify(parentIds)],
+    hasOneParent
+      ? ['parent_id = ?', parentIds[0]]
+      : ['parent_id IN (SELECT value FROM json_each(?))', parentIds && JSON.stringify(parentIds)],
     ['sort_key >= ?', from],
     ['sort_key <= ?', to],
   ].filter(([, value]) => value !== undefined);
@@ -43,6 +49,20 @@ export async function selectServerState(connection, recordType, id) {
   );
   const emptyState = { server_data: null, server_version: 0 };
   return parseServerState({ record_type: recordType, id, ...(row ?? emptyState) });
+}
+
+/** Returns the pulled `changes` whose version is not stored yet. A push stores its own results. */
+export async function selectUnseenChanges(connection, changes) {
+  const rows = await connection.getAllAsync(
+    `SELECT key FROM json_each(?)
+     WHERE NOT EXISTS (
+       SELECT 1 FROM records
+       WHERE record_type = value ->> 0 AND records.id = value ->> 1 AND server_version = value ->> 2
+     )
+     ORDER BY key`,
+    [JSON.stringify(changes.map((item) => [item.record_type, item.record_id, item.version]))],
+  );
+  return rows.map(({ key: index }) => changes[index]);
 }
 
 export async function selectServerStatesAbove(connection, version) {

@@ -1,5 +1,6 @@
 import { applyServerChanges } from './localState';
 import { saveLocalValue } from '../database/localValues';
+import { selectUnseenChanges } from '../database/records';
 
 export const CURSOR_KEY = 'sync_cursor';
 /** Set once this phone has pulled the user's whole history. */
@@ -14,9 +15,11 @@ export async function pullChanges({ api, store, userId }, onProgress) {
     if (page.cursor === cursor) return;
 
     await store.transact(async (connection, changedTopics) => {
-      await applyServerChanges(connection, page.changes);
+      // The pull after a push repeats its changes, which would make every screen reload again.
+      const changes = await selectUnseenChanges(connection, page.changes);
+      await applyServerChanges(connection, changes);
       await saveLocalValue(connection, CURSOR_KEY, page.cursor);
-      page.changes.forEach((change) => changedTopics.add(change.record_type));
+      changes.forEach((change) => changedTopics.add(change.record_type));
       if (page.remaining_count === 0) {
         await saveLocalValue(connection, IS_RESTORED_KEY, true);
         changedTopics.add(IS_RESTORED_KEY);
