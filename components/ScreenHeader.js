@@ -1,4 +1,5 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -23,7 +24,7 @@ export function ScreenHeader({ title, actions }) {
   );
 }
 
-function MenuButton() {
+const MenuButton = memo(function MenuButton() {
   const navigation = useNavigation();
   const hasRefusedUpload = useUploads().data?.refused.length > 0;
   return (
@@ -40,7 +41,7 @@ function MenuButton() {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

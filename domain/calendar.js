@@ -2,23 +2,31 @@
 // text, and all arithmetic is in UTC, so the phone's time zone cannot change a result.
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import memoize from 'lodash/memoize';
 
 dayjs.extend(utc);
 
 export const MINUTES_PER_DAY = 24 * 60;
 const MILLISECONDS_PER_MINUTE = 60_000;
+const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 
 export const parseDate = (date) => dayjs.utc(date);
 
 const toDateString = (day) => day.toISOString().slice(0, 10);
 
-export const addDays = (date, dayCount) => toDateString(parseDate(date).add(dayCount, 'day'));
+// Parsing and formatting a date cost far more than the arithmetic, and few dates are in use.
+const toEpochDay = memoize((date) => Math.floor(parseDate(date).valueOf() / MILLISECONDS_PER_DAY));
+const fromEpochDay = memoize((epochDay) =>
+  toDateString(dayjs.utc(epochDay * MILLISECONDS_PER_DAY)),
+);
+
+export const addDays = (date, dayCount) => fromEpochDay(toEpochDay(date) + dayCount);
 
 export const addMonths = (date, monthCount) =>
   toDateString(parseDate(date).add(monthCount, 'month'));
 
 /** Returns the number of days from `from` to `to`, negative if `to` is earlier. */
-export const countDaysBetween = (from, to) => parseDate(to).diff(parseDate(from), 'day');
+export const countDaysBetween = (from, to) => toEpochDay(to) - toEpochDay(from);
 
 /** Returns 0 for Monday to 6 for Sunday. */
 export const getWeekday = (date) => (parseDate(date).day() + 6) % 7;
@@ -41,8 +49,14 @@ export const listDates = ({ from, to }) =>
 export const toEpochMinutes = (wallClock) =>
   Date.parse(`${wallClock}:00Z`) / MILLISECONDS_PER_MINUTE;
 
-export const fromEpochMinutes = (minutes) =>
-  new Date(minutes * MILLISECONDS_PER_MINUTE).toISOString().slice(0, 16);
+const minutesToClockTime = memoize((minutes) =>
+  new Date(minutes * MILLISECONDS_PER_MINUTE).toISOString().slice(11, 16),
+);
+
+export function fromEpochMinutes(minutes) {
+  const epochDay = Math.floor(minutes / MINUTES_PER_DAY);
+  return `${fromEpochDay(epochDay)}T${minutesToClockTime(minutes - epochDay * MINUTES_PER_DAY)}`;
+}
 
 export const addMinutes = (wallClock, minutes) =>
   fromEpochMinutes(toEpochMinutes(wallClock) + minutes);

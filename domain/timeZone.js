@@ -2,8 +2,9 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
+import memoize from 'lodash/memoize';
 
-import { fromEpochMinutes, toEpochMinutes } from './calendar';
+import { MINUTES_PER_DAY, floorModulo, fromEpochMinutes, toEpochMinutes } from './calendar';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
@@ -19,10 +20,24 @@ export const TIME_ZONE_BY_STATE = {
   NT: 'Australia/Darwin',
 };
 
-const getOffsetMinutes = (utcMinutes, timeZone) =>
-  dayjs(utcMinutes * 60_000)
-    .tz(timeZone)
-    .utcOffset();
+// No zone changes its offset twice within a week.
+const OFFSET_INTERVAL_MINUTES = 7 * MINUTES_PER_DAY;
+
+const lookUpOffsetMinutes = memoize(
+  (utcMinutes, timeZone) =>
+    dayjs(utcMinutes * 60_000)
+      .tz(timeZone)
+      .utcOffset(),
+  (utcMinutes, timeZone) => `${timeZone}/${utcMinutes}`,
+);
+
+/** `.tz()` calls Intl, which is slow on Hermes, so a week with one offset shares two lookups. */
+function getOffsetMinutes(utcMinutes, timeZone) {
+  const intervalStart = utcMinutes - floorModulo(utcMinutes, OFFSET_INTERVAL_MINUTES);
+  const startOffset = lookUpOffsetMinutes(intervalStart, timeZone);
+  const endOffset = lookUpOffsetMinutes(intervalStart + OFFSET_INTERVAL_MINUTES, timeZone);
+  return startOffset === endOffset ? startOffset : lookUpOffsetMinutes(utcMinutes, timeZone);
+}
 
 /** Converts `instant` (a Date, an ISO string or epoch milliseconds) to a wall-clock string. */
 export function instantToWallClock(instant, timeZone) {

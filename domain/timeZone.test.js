@@ -22,3 +22,22 @@ it('moves a skipped time forward by the gap', () => {
     new Date('2027-10-03T03:30+11:00'),
   );
 });
+
+it.each([
+  ['2027-04-03T15:59Z', '2027-04-04T02:59'],
+  ['2027-04-03T16:00Z', '2027-04-04T02:00'],
+])('changes the offset at the exact minute: %s', (instant, wallClock) => {
+  expect(instantToWallClock(instant, 'Australia/Sydney')).toBe(wallClock);
+});
+
+it('converts a week of times with two Intl calls', () => {
+  instantToWallClock('2031-01-01T00:00Z', 'Australia/Hobart');
+  const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts');
+
+  for (const day of [12, 13, 14, 15, 16, 17, 18]) {
+    instantToWallClock(`2031-06-${day}T05:00Z`, 'Australia/Hobart');
+  }
+
+  expect(formatToParts).toHaveBeenCalledTimes(2);
+  formatToParts.mockRestore();
+});

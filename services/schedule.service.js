@@ -1,5 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import unionBy from 'lodash/unionBy';
+import differenceBy from 'lodash/differenceBy';
+import memoize from 'lodash/memoize';
 
 import { HOLIDAY_TOPICS, loadHolidayLookup } from './holidays.service';
 import { useLocalQuery } from './localQuery';
@@ -24,22 +25,31 @@ export const loadPatterns = memoizeUntilChange(['roster_pattern'], (store) =>
   store.list('roster_pattern'),
 );
 
+const loadRateTables = memoizeUntilChange(['rate_table'], (store) => store.list('rate_table'));
+
+/**
+ * Resolves with `getRosterDay(date, userId)`, memoised by date because deriving shift ids is slow.
+ * A store belongs to one user.
+ */
+const loadRosterLookup = memoizeUntilChange(['roster_pattern'], async (store) => {
+  const patterns = await loadPatterns(store);
+  return memoize((date, userId) => generateRosterDay({ userId, patterns, date }));
+});
+
+/** Lists the stored shifts in `range`, and those of `rosterDays` that were moved out of it. */
+async function loadStoredShifts(store, range, rosterDays) {
+  const shifts = await store.list('shift', range);
+  const rosterShifts = rosterDays.flatMap(({ roster }) => roster?.shifts ?? []);
+  const ids = differenceBy(rosterShifts, shifts, 'id').map(({ id }) => id);
+  return [...shifts, ...(await store.list('shift', { ids }))];
+}
+
 /** @returns {Promise<import('../domain/schedule').ScheduleDay[]>} One day per date of `range`. */
 export async function loadSchedule(account, range) {
   const { store, userId } = account;
-  const patterns = await loadPatterns(store);
-  const rosterDays = listDates(range).map((date) => ({
-    date,
-    roster: generateRosterDay({ userId, patterns, date }),
-  }));
-  const rosterShiftIds = rosterDays
-    .flatMap(({ roster }) => roster?.shifts ?? [])
-    .map(({ id }) => id);
-  const storedShifts = unionBy(
-    await store.list('shift', range),
-    await store.list('shift', { ids: rosterShiftIds }),
-    'id',
-  );
+  const getRosterDay = await loadRosterLookup(store);
+  const rosterDays = listDates(range).map((date) => ({ date, roster: getRosterDay(date, userId) }));
+  const storedShifts = await loadStoredShifts(store, range, rosterDays);
   const parentIds = storedShifts.map((shift) => shift.id);
   return buildSchedule({
     rosterDays,
@@ -47,7 +57,7 @@ export async function loadSchedule(account, range) {
     leaveEntries: await store.list('leave_entry', range),
     overtimeEntries: await store.list('overtime_entry', { parentIds }),
     allowances: await store.list('allowance', { parentIds }),
-    rateTables: await store.list('rate_table'),
+    rateTables: await loadRateTables(store),
     getHolidays: await loadHolidayLookup(account),
   });
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { UnenteredDaysNotice } from './UnenteredDaysNotice';
@@ -49,7 +50,7 @@ export function PayScreen({ navigation }) {
   const cycle = view === 'week' ? CALENDAR_WEEK_CYCLE : preferences;
   const unit = getPeriodUnit(cycle);
   const range = getPayPeriod(cycle, date);
-  const scheduleQuery = useSchedule(range);
+  const scheduleQuery = useSchedule(range, { enabled: useIsFocused() });
   const stepPeriod = (step) => setSelectedDate(addDays(date, step * cycle.pay_period_days));
 
   return (
