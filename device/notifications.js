@@ -7,6 +7,8 @@ import { Linking, Platform } from 'react-native';
 
 const CHANNEL_ID = 'shift-reminders';
 
+const idsScheduledSinceLaunch = new Set();
+
 // Android shows its permission prompt only once a channel exists. On iOS this does nothing.
 const createChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -40,10 +42,22 @@ export const openExactAlarmSettings = () =>
     data: `package:${Application.applicationId}`,
   });
 
-/** Resolves with `{ id, data }` for each pending notification. */
+/**
+ * Resolves with `{ id, data }` for each future notification. `data` is null if the notification
+ * must be scheduled again.
+ */
 export async function listScheduled() {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
-  return requests.map(({ identifier, content }) => ({ id: identifier, data: content.data }));
+  if (Platform.OS !== 'android') {
+    return requests.map(({ identifier, content }) => ({ id: identifier, data: content.data }));
+  }
+  // An inexact alarm stays listed after its time until it fires, and must not be cancelled.
+  const futureRequests = requests.filter(({ trigger }) => trigger.value > Date.now());
+  // A force stop removes the app's alarms, but not their entries in this list.
+  return futureRequests.map(({ identifier, content }) => ({
+    id: identifier,
+    data: idsScheduledSinceLaunch.has(identifier) ? content.data : null,
+  }));
 }
 
 /** Replaces any pending notification that has the same `id`. `time` is in epoch milliseconds. */
@@ -58,6 +72,7 @@ export async function schedule({ id, time, title, body, data }) {
       channelId: CHANNEL_ID,
     },
   });
+  idsScheduledSinceLaunch.add(id);
 }
 
 export const cancel = (id) => Notifications.cancelScheduledNotificationAsync(id);

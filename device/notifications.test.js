@@ -32,12 +32,45 @@ it('schedules with a date trigger and the given identifier', async () => {
   });
 });
 
-it('lists pending notifications with their data', async () => {
-  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
-    { identifier: 'a', content: { data: { key: 1 } } },
-  ]);
+describe('listScheduled', () => {
+  const FUTURE_TIME = Date.parse('2100-01-01T00:00:00Z');
 
-  expect(await notifications.listScheduled()).toEqual([{ id: 'a', data: { key: 1 } }]);
+  function mockRequest({ platform, id, time }) {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const trigger =
+      platform === 'android' ? { type: 'date', value: time } : { type: 'timeInterval' };
+    Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+      { identifier: id, content: { data: { key: 1 } }, trigger },
+    ]);
+  }
+
+  const presetPlatform = Platform.OS;
+  afterEach(() => jest.replaceProperty(Platform, 'OS', presetPlatform));
+
+  it('lists the data of a notification from an earlier launch on iOS', async () => {
+    mockRequest({ platform: 'ios', id: 'earlier' });
+
+    expect(await notifications.listScheduled()).toEqual([{ id: 'earlier', data: { key: 1 } }]);
+  });
+
+  it('omits the data of a notification from an earlier launch on Android', async () => {
+    mockRequest({ platform: 'android', id: 'earlier', time: FUTURE_TIME });
+
+    expect(await notifications.listScheduled()).toEqual([{ id: 'earlier', data: null }]);
+  });
+
+  it('lists the data of a notification from this launch on Android', async () => {
+    mockRequest({ platform: 'android', id: 'current', time: FUTURE_TIME });
+    await notifications.schedule({ id: 'current', time: FUTURE_TIME });
+
+    expect(await notifications.listScheduled()).toEqual([{ id: 'current', data: { key: 1 } }]);
+  });
+
+  it('omits an overdue notification on Android', async () => {
+    mockRequest({ platform: 'android', id: 'overdue', time: 1000 });
+
+    expect(await notifications.listScheduled()).toEqual([]);
+  });
 });
 
 it('reports a blocked channel as unable to notify', async () => {
