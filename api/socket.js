@@ -6,6 +6,14 @@ const HEARTBEAT_TIMEOUT_MS = 45_000;
 
 export const CLOSE_UNAUTHENTICATED = 4401;
 
+function discardSocket(webSocket) {
+  webSocket.onmessage = null;
+  webSocket.onclose = null;
+  // Android ignores `close()` during the handshake, and opens the socket anyway.
+  webSocket.onopen = () => webSocket.close();
+  webSocket.close();
+}
+
 /**
  * Creates the client of `/ws`. After `connect()` it reconnects until `disconnect()`, waiting
  * `getReconnectDelay(failureCount)` ms. `status` is `connecting` until the first attempt ends, then
@@ -26,12 +34,8 @@ export function createSocketClient({ apiUrl, getToken, getReconnectDelay }) {
 
   function disconnect(code) {
     clearTimeout(timer);
-    if (webSocket) {
-      webSocket.onmessage = null;
-      webSocket.onclose = null;
-      webSocket.close();
-      webSocket = null;
-    }
+    if (webSocket) discardSocket(webSocket);
+    webSocket = null;
     status.setValue('closed');
     emit({ type: 'socket.closed', code });
   }

@@ -82,3 +82,11 @@ it('does not reconnect after disconnect', () => {
 
   expect(FakeWebSocket.instances).toHaveLength(1);
 });
+
+it('closes a socket whose handshake completes after a disconnect', () => {
+  connectClient().disconnect();
+
+  FakeWebSocket.latest.completeHandshake();
+
+  expect(FakeWebSocket.latest.isClosed).toBe(true);
+});

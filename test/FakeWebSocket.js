@@ -26,6 +26,12 @@ export class FakeWebSocket {
     this.isClosed = true;
   }
 
+  /** Opens even after `close()`, as Android does. */
+  completeHandshake() {
+    this.isClosed = false;
+    this.onopen?.();
+  }
+
   receiveEvent(event) {
     this.onmessage?.({ data: JSON.stringify(event) });
   }
