@@ -11,9 +11,18 @@ import { colors } from '../styles/theme';
 const toNativeDate = (date, time = '12:00') => date && dayjs(`${date}T${time}`).toDate();
 const fromNativeDate = (nativeDate) => dayjs(nativeDate).format('YYYY-MM-DD');
 
+// iOS displays the nearest date within the limits, and reports no change.
+function clampDate(date, minimumDate, maximumDate) {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  if (maximumDate && date > maximumDate) return maximumDate;
+  return date;
+}
+
 /** Open while it is mounted. Every date is a `YYYY-MM-DD` string. */
 export function DatePicker({ title, value, minimumDate, maximumDate, onPick, onCancel }) {
-  const [selectedDate, setSelectedDate] = useState(() => toNativeDate(value) || new Date());
+  const [selectedDate, setSelectedDate] = useState(() =>
+    toNativeDate(clampDate(value || fromNativeDate(new Date()), minimumDate, maximumDate)),
+  );
   // Android reopens its dialog whenever a prop changes identity, so the props are fixed on mount.
   const [fixedProps] = useState(() => ({
     minimumDate: toNativeDate(minimumDate, '00:00') || undefined,

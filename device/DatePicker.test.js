@@ -23,3 +23,15 @@ it('returns the picked calendar date', () => {
 
   expect(onPick.mock.calls).toEqual([['2027-01-26']]);
 });
+
+it('opens at minimumDate when the value is earlier', () => {
+  expect(renderPicker({ minimumDate: '2027-11-01' }).props.value).toEqual(
+    new Date(2027, 10, 1, 12),
+  );
+});
+
+it('opens at maximumDate when there is no value and today is later', () => {
+  const picker = renderPicker({ value: '', maximumDate: '2020-01-31' });
+
+  expect(picker.props.value).toEqual(new Date(2020, 0, 31, 12));
+});

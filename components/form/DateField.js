@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useIsLocked } from '../../context/LockContext';
 import { useDevice } from '../../context/RuntimeContext';
 import { formatDateWithYear } from '../../domain/format';
 import { AppText } from '../AppText';
@@ -22,6 +23,8 @@ export function DateField({
   const { DatePicker } = useDevice();
   const { value, error, setValue, setTouched } = useFormField(name);
   const [isOpen, setIsOpen] = useState(false);
+  // Android's picker is a native dialog, which would stay above the PIN pad.
+  const isLocked = useIsLocked();
   const text = value ? formatDateWithYear(value) : placeholder;
 
   function handlePick(date) {
@@ -45,7 +48,7 @@ export function DateField({
           <Icon name="calendar-outline" size={18} color="secondary" />
         </Row>
       </Touchable>
-      {isOpen && (
+      {isOpen && !isLocked && (
         <DatePicker
           title={label}
           value={value || defaultDate}
