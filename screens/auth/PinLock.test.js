@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import {
   enterPin,
@@ -157,6 +158,33 @@ describe('biometric unlock', () => {
 
     expect(await screen.findByText('Enter your PIN')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Draft')).toBeNull();
+  });
+
+  describe('after a launch in the background', () => {
+    beforeEach(() => {
+      AppState.currentState = 'background';
+    });
+    afterEach(() => {
+      AppState.currentState = 'active';
+    });
+
+    it('does not prompt', async () => {
+      const { device } = await renderSignedIn({ credentials, device: createBiometrics(false) });
+
+      await screen.findByRole('button', { name: 'Unlock with fingerprint' });
+
+      expect(device.biometrics.authenticate).not.toHaveBeenCalled();
+    });
+
+    it('prompts when the user opens the app', async () => {
+      const emitAppState = mockAppState();
+      await renderSignedIn({ credentials, device: createBiometrics(true) });
+      await screen.findByRole('button', { name: 'Unlock with fingerprint' });
+
+      await emitAppState('active');
+
+      expect(await findContent()).toBeOnTheScreen();
+    });
   });
 
   it('does not prompt while it is turned off', async () => {

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
 import { AuthLayout } from './AuthLayout';
 import { PinPad } from './PinPad';
@@ -18,6 +18,20 @@ import {
   useBiometricKind,
 } from '../../services/authPin.service';
 
+/** Returns false until the user opens an app that the OS launched for the background task. */
+function useHasBeenInForeground() {
+  const [hasBeenInForeground, setHasBeenInForeground] = useState(
+    AppState.currentState !== 'background',
+  );
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') setHasBeenInForeground(true);
+    });
+    return () => subscription.remove();
+  }, []);
+  return hasBeenInForeground;
+}
+
 /** Prompts once by itself, and returns the key that prompts again, or null if it is turned off. */
 function useBiometricKey(onUnlock) {
   const { is_biometric_unlock_enabled: isEnabled } = useCredentials();
@@ -26,10 +40,11 @@ function useBiometricKey(onUnlock) {
   const isAvailable = Boolean(isEnabled && kind);
 
   const showPrompt = () => mutate(null, { onSuccess: (isPassed) => isPassed && onUnlock() });
+  const hasBeenInForeground = useHasBeenInForeground();
   const showFirstPrompt = useEffectEvent(showPrompt);
   useEffect(() => {
-    if (isAvailable) showFirstPrompt();
-  }, [isAvailable]);
+    if (isAvailable && hasBeenInForeground) showFirstPrompt();
+  }, [isAvailable, hasBeenInForeground]);
 
   return isAvailable ? { icon: kind.icon, label: kind.label, onPress: showPrompt } : null;
 }
