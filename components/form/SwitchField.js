@@ -10,7 +10,13 @@ export function SwitchRow({ label, hint, icon, value, onChange, disabled }) {
       title={label}
       subtitle={hint}
       accessory={
-        <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} />
+        // React Native's Switch ignores `aria-label`.
+        <Switch
+          accessibilityLabel={label}
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+        />
       }
     />
   );

@@ -48,7 +48,13 @@ function HomeDrawer() {
 export function MainNavigator() {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          // From iOS 26 a swipe anywhere goes back by default, which conflicts with `SwipeArea`.
+          fullScreenGestureEnabled: false,
+        }}
+      >
         <Stack.Screen name="Home" component={HomeDrawer} />
         {Object.entries(STACK_ROUTES).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
