@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
 
 import { AppText } from './AppText';
@@ -22,7 +22,11 @@ export function FeedbackProvider({ children }) {
     let toastCount = 0;
     const showToast = (message, options) => setToast({ id: toastCount++, message, ...options });
     return {
-      confirm: (options) => new Promise((resolve) => setConfirmation({ ...options, resolve })),
+      confirm(options) {
+        // The keyboard would cover the dialog's buttons.
+        Keyboard.dismiss();
+        return new Promise((resolve) => setConfirmation({ ...options, resolve }));
+      },
       showToast,
       showError: (error) => showToast(getErrorMessage(error)),
     };

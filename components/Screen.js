@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { InputScrollView } from './InputScrollView';
 import { ScreenHeader } from './ScreenHeader';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { colors, spacing } from '../styles/theme';
@@ -14,24 +15,24 @@ import { colors, spacing } from '../styles/theme';
 export function Screen({ title, actions, footer, onRefresh, isScrollable = true, children }) {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
   const refreshProps = usePullToRefresh(onRefresh);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View
-        style={[
-          styles.fill,
-          { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom },
-        ]}
-      >
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
         {title && <ScreenHeader title={title} actions={actions} />}
         {isScrollable ? (
-          <ScrollView
+          <InputScrollView
             contentContainerStyle={screenContentStyle}
-            keyboardShouldPersistTaps="handled"
             refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
           >
             {children}
-          </ScrollView>
+          </InputScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

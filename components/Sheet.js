@@ -1,9 +1,11 @@
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { InputScrollView } from './InputScrollView';
 import { Row } from './Stack';
 import { useBackButton } from '../hooks/useBackButton';
 import { colors, radius, spacing } from '../styles/theme';
@@ -15,10 +17,14 @@ import { colors, radius, spacing } from '../styles/theme';
 export function Sheet({ title, onClose, children }) {
   const insets = useSafeAreaInsets();
   useBackButton(onClose);
+  // `KeyboardAvoidingView` ignores a keyboard that was open before it mounted. A layout effect runs
+  // before the portal mounts `children`, so it does not blur an input with `autoFocus`.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.backdrop, { paddingTop: insets.top }]}
       >
         <Pressable aria-hidden tabIndex={-1} style={styles.dismissArea} onPress={onClose} />
@@ -29,9 +35,7 @@ export function Sheet({ title, onClose, children }) {
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            {children}
-          </ScrollView>
+          <InputScrollView contentContainerStyle={styles.content}>{children}</InputScrollView>
         </View>
       </KeyboardAvoidingView>
     </Portal>

@@ -1,14 +1,8 @@
-import {
-  Image,
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  useWindowDimensions,
-} from 'react-native';
+import { Image, KeyboardAvoidingView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
+import { InputScrollView } from '../../components/InputScrollView';
 import { Column, Row } from '../../components/Stack';
 import { colors, radius, spacing } from '../../styles/theme';
 
@@ -23,11 +17,7 @@ export function AuthLayout({ title, message, children }) {
   const isShort = useIsShortWindow();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
-      <ScrollView
-        bounces={false}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
+      <InputScrollView bounces={false} contentContainerStyle={styles.content}>
         <Row justify="center" gap="md" style={isShort ? styles.shortBanner : styles.banner}>
           <Image source={require('../../assets/splash-icon.png')} style={styles.logo} aria-hidden />
           <AppText variant="figure" allowFontScaling={false}>
@@ -47,7 +37,7 @@ export function AuthLayout({ title, message, children }) {
           </Column>
           {children}
         </View>
-      </ScrollView>
+      </InputScrollView>
     </KeyboardAvoidingView>
   );
 }
