@@ -99,7 +99,7 @@ it('retries a timed-out import without uploading it again', async () => {
   const { server } = await renderImport({ getImport });
   await pressButton('Choose PDF');
   await screen.findByText('Waiting to be read');
-  jest.setSystemTime(new Date('2027-01-11T00:01:00Z'));
+  jest.setSystemTime(new Date('2027-01-11T00:01:01Z'));
   await screen.findByText('This is taking too long');
   getImport.mockReturnValue({ status: 'succeeded', result: RESULT });
 
