@@ -72,7 +72,7 @@ export function AdminChecksScreen({ navigation }) {
               depot={depot}
               timeZone={isAllDates ? undefined : day.timeZone}
               isExpanded={check.id === expandedId}
-              onToggle={() => setExpandedId(check.id === expandedId ? null : check.id)}
+              onExpand={setExpandedId}
             />
           )}
           emptyState={

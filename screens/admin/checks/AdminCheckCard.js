@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { CheckLocation } from './CheckLocation';
@@ -55,13 +56,26 @@ export function AdminCheckCard({ check }) {
   );
 }
 
-/** A check that expands to show its map. */
-export function ExpandableCheckCard({ check, depot, timeZone, isExpanded, onToggle }) {
+/**
+ * A check that expands to show its map. `onExpand` gets its id, or null when it collapses. It is
+ * memoised, because every poll and keystroke renders a list of up to hundreds.
+ */
+export const ExpandableCheckCard = memo(function ExpandableCheckCard({
+  check,
+  depot,
+  timeZone,
+  isExpanded,
+  onExpand,
+}) {
   const openCheck = useOpenCheck(check);
   const photoCount = check.photo_ids.length;
   return (
     <Card style={styles.card}>
-      <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.summary}>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => onExpand(isExpanded ? null : check.id)}
+        style={styles.summary}
+      >
         <CheckSummary check={check} timeZone={timeZone} />
       </Touchable>
       {isExpanded && (
@@ -79,7 +93,7 @@ export function ExpandableCheckCard({ check, depot, timeZone, isExpanded, onTogg
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 0, paddingVertical: 0, gap: 0 },
