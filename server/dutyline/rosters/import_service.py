@@ -6,6 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import delete, func, select, update
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dutyline.accounts.authentication import RequestContext
@@ -34,7 +35,9 @@ async def create_import(context: RequestContext, documents: list[bytes]) -> Rost
             "too_many_imports",
             f"You already have {MAX_UNFINISHED_IMPORT_COUNT} rosters waiting. Try again later.",
         )
-    roster_import = RosterImport(user_id=context.user_id, documents=documents)
+    # One binary parameter a file. The driver would escape a list as text, which blocks the event
+    # loop for about 20 ms a megabyte.
+    roster_import = RosterImport(user_id=context.user_id, documents=array(documents))
     context.session.add(roster_import)
     await context.session.flush()
     await enqueue_job(context.session, PARSE_JOB, import_id=str(roster_import.id))
