@@ -1,6 +1,8 @@
 // Works out what a change of roster does to the shifts that are already stored.
+import filter from 'lodash/filter';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
+import partition from 'lodash/partition';
 import pick from 'lodash/pick';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
@@ -17,6 +19,7 @@ import { buildShift, doShiftsOverlap } from './shift';
  * @property {string} date The roster date, which a moved shift no longer has.
  * @property {Shift} storedShift
  * @property {Shift | undefined} rosterShift Undefined if the new roster has no shift there.
+ * @property {Shift} [displacedShift] Another shift of the new roster, which overlaps `storedShift`.
  * @property {boolean} isKeptByDefault
  *
  * @typedef {object} RosterPlan
@@ -57,40 +60,73 @@ function findRosterDate(userId, shift) {
   return null;
 }
 
+/** Compares a stored roster shift with the new roster's shift of the same id. */
+function findRosterConflict(storedShift, { userId, patterns, getNewShifts, isCorrection }) {
+  if (storedShift.source !== 'roster' || storedShift.status === 'swapped_out') return null;
+  const date = findRosterDate(userId, storedShift);
+  const newShifts = date && getNewShifts(date);
+  if (!newShifts) return null;
+
+  const hasSameId = (shift) => shift.id === storedShift.id;
+  const rosterShift = newShifts.find(hasSameId);
+  const oldRosterShift = listRosterShifts(userId, patterns, date).find(hasSameId);
+  if (isCorrection && isSameShift(oldRosterShift, rosterShift)) return null;
+  if (isSameShift(storedShift, rosterShift)) return null;
+
+  const isFromOtherImport = isCorrection && !isSameShift(storedShift, oldRosterShift);
+  const isKeptByDefault = storedShift.edited || isFromOtherImport;
+  return { date, storedShift, rosterShift, isKeptByDefault };
+}
+
+/** Returns the new roster's shift that overlaps one that the driver added, took or moved. */
+function findDisplacedShift(storedShift, { userId, patterns, getNewShifts, isCorrection }) {
+  const isDriversOwn = storedShift.source !== 'roster' || storedShift.edited;
+  if (!isDriversOwn || storedShift.status !== 'planned') return undefined;
+
+  const isOverlap = (shift) => shift.id !== storedShift.id && doShiftsOverlap(shift, storedShift);
+  const rosterShift = getNewShifts(storedShift.date)?.find(isOverlap);
+  const oldRosterShift = listRosterShifts(userId, patterns, storedShift.date).find(isOverlap);
+  return isCorrection && isSameShift(oldRosterShift, rosterShift) ? undefined : rosterShift;
+}
+
 /**
  * `getNewShifts(date)` lists the new roster's shifts, or is null where the change does not apply.
  * With `isCorrection`, a shift that another import stored is kept like an edited one.
  */
-function listConflicts({ userId, patterns, storedShifts, getNewShifts, isCorrection }) {
-  const storedIds = new Set(storedShifts.map((shift) => shift.id));
-
-  function findConflict(storedShift) {
-    const isRostered = storedShift.source === 'roster';
-    const date = isRostered ? findRosterDate(userId, storedShift) : storedShift.date;
-    const newShifts = date && getNewShifts(date);
-    if (!newShifts) return null;
-
-    const isCounterpart = (shift) =>
-      isRostered
-        ? shift.id === storedShift.id
-        : !storedIds.has(shift.id) && doShiftsOverlap(shift, storedShift);
-    const rosterShift = newShifts.find(isCounterpart);
-    const oldRosterShift = listRosterShifts(userId, patterns, date).find(isCounterpart);
-    if (isCorrection && isSameShift(oldRosterShift, rosterShift)) return null;
-
-    const conflict = { date, storedShift, rosterShift };
-    if (!isRostered) {
-      const isClash = rosterShift && storedShift.status === 'planned';
-      return isClash ? { ...conflict, isKeptByDefault: true } : null;
-    }
-    if (isSameShift(storedShift, rosterShift)) return null;
-    const isFromOtherImport = isCorrection && !isSameShift(storedShift, oldRosterShift);
-    return { ...conflict, isKeptByDefault: storedShift.edited || isFromOtherImport };
+function listConflicts({ storedShifts, ...context }) {
+  const rosterConflictsById = new Map(
+    storedShifts.map((shift) => [shift.id, findRosterConflict(shift, context)]),
+  );
+  function isOverriddenByStoredShift({ id }) {
+    const conflict = rosterConflictsById.get(id);
+    return conflict ? conflict.isKeptByDefault : rosterConflictsById.has(id);
   }
 
-  const changeableShifts = storedShifts.filter((shift) => shift.status !== 'swapped_out');
-  return sortBy(changeableShifts.map(findConflict).filter(Boolean), 'date');
+  function findConflict(storedShift) {
+    const rosterConflict = rosterConflictsById.get(storedShift.id);
+    const displacedShift = findDisplacedShift(storedShift, context);
+    if (!displacedShift || isOverriddenByStoredShift(displacedShift)) return rosterConflict;
+    const overlapConflict = { date: storedShift.date, storedShift, rosterShift: displacedShift };
+    return { ...(rosterConflict ?? overlapConflict), displacedShift, isKeptByDefault: true };
+  }
+
+  return sortBy(storedShifts.map(findConflict).filter(Boolean), 'date');
 }
+
+/** Cancels each new shift that has the times of a swapped-out shift, under another id. */
+function cancelSwappedOutRepeats({ storedShifts, getNewShifts }) {
+  const storedIds = new Set(storedShifts.map((shift) => shift.id));
+  return storedShifts
+    .filter((shift) => shift.status === 'swapped_out')
+    .flatMap(({ date, sign_on, sign_off }) => filter(getNewShifts(date), { sign_on, sign_off }))
+    .filter((shift) => !storedIds.has(shift.id))
+    .map((shift) => cancelShift(shift, true));
+}
+
+const buildPlan = (context, newShifts = []) => ({
+  newShifts: [...newShifts, ...cancelSwappedOutRepeats(context)],
+  conflicts: listConflicts(context),
+});
 
 /**
  * Plans replacing `patterns` with `newPatterns`, for the dates from `from`.
@@ -102,7 +138,7 @@ export function planPatternChange({ newPatterns, from, ...context }) {
     date >= from && findPattern(patterns, date) !== findPattern(newPatterns, date)
       ? listRosterShifts(userId, newPatterns, date)
       : null;
-  return { newShifts: [], conflicts: listConflicts({ ...context, getNewShifts }) };
+  return buildPlan({ ...context, getNewShifts });
 }
 
 /**
@@ -122,30 +158,33 @@ export function planDatedImport({ datedDays, ...context }) {
     const displacedShifts = listRosterShifts(userId, patterns, date).slice(shifts.length);
     return [...shifts, ...displacedShifts.map((shift) => cancelShift(shift))];
   });
-  return {
-    newShifts: shiftsToStore.filter((shift) => !storedShiftsById[shift.id]),
-    conflicts: listConflicts({ ...context, getNewShifts: (date) => shiftsByDate.get(date) }),
-  };
+  return buildPlan(
+    { ...context, getNewShifts: (date) => shiftsByDate.get(date) },
+    shiftsToStore.filter((shift) => !storedShiftsById[shift.id]),
+  );
 }
 
 /** `choices` maps a stored shift's id to true for "Keep mine" and false for "Use new roster". */
 export const isShiftKept = (conflict, choices) =>
   choices[conflict.storedShift.id] ?? conflict.isKeptByDefault;
 
-function resolveConflict({ storedShift, rosterShift }, isKept) {
-  // A shift that the driver added has an id of its own, so one of the two has to be cancelled.
-  if (storedShift.source !== 'roster') {
-    return isKept ? cancelShift(rosterShift, true) : cancelShift(storedShift);
-  }
-  if (isKept) return [];
-  if (!rosterShift) return cancelShift(storedShift);
-  return { ...storedShift, ...pick(rosterShift, [...ROSTERED_FIELDS, 'status', 'edited']) };
-}
+/** A roster shift with another id cannot replace the stored one, which is cancelled instead. */
+const replaceStoredShift = ({ storedShift, rosterShift }) =>
+  rosterShift?.id === storedShift.id
+    ? { ...storedShift, ...pick(rosterShift, [...ROSTERED_FIELDS, 'status', 'edited']) }
+    : cancelShift(storedShift);
 
-/** Lists the shifts to create or update, each as it will be stored. */
+/** Lists the shifts to create or update, each as it will be stored. The last write of an id wins. */
 export function listShiftWrites({ newShifts, conflicts }, choices = {}) {
-  const resolvedShifts = conflicts.flatMap((conflict) =>
-    resolveConflict(conflict, isShiftKept(conflict, choices)),
-  );
-  return Object.values(keyBy([...newShifts, ...resolvedShifts], 'id'));
+  const [kept, replaced] = partition(conflicts, (conflict) => isShiftKept(conflict, choices));
+  const keptIds = new Set(kept.map(({ storedShift }) => storedShift.id));
+  const displacedShifts = kept
+    .map(({ displacedShift }) => displacedShift)
+    .filter((shift) => shift && !keptIds.has(shift.id));
+  const writes = [
+    ...newShifts,
+    ...replaced.map(replaceStoredShift),
+    ...displacedShifts.map((shift) => cancelShift(shift, true)),
+  ];
+  return Object.values(keyBy(writes, 'id'));
 }

@@ -155,6 +155,59 @@ describe('importing a dated roster', () => {
   });
 });
 
+describe('importing a roster that overlaps a shift from another date or source', () => {
+  const PREVIOUS_DATE = '2027-01-12';
+  const movedShift = buildManualShift(DATE, '15:00-20:00', {
+    id: getRosterShiftId(USER_ID, PREVIOUS_DATE, 0),
+    source: 'roster',
+    edited: true,
+  });
+
+  it.each([
+    ['Keep mine', true, '15:00 – 20:00'],
+    ['Use new roster', false, '15:00 – 21:00'],
+  ])('leaves one shift on the date that one was moved to: %s', async (_choice, isKept, times) => {
+    const { save, listTimes } = await openAccount([movedShift]);
+    const draft = buildImportDraft(
+      buildDatedResult({ [PREVIOUS_DATE]: null, [DATE]: '15:00-21:00' }),
+    );
+
+    await save(draft, { [movedShift.id]: isKept });
+
+    expect(await listTimes()).toEqual([times]);
+  });
+
+  it('leaves one shift when the moved one was rostered before the import’s dates', async () => {
+    const { save, listTimes } = await openAccount([movedShift]);
+
+    await save(buildDatedDraft('15:00-21:00'));
+
+    expect(await listTimes()).toEqual(['15:00 – 20:00']);
+  });
+
+  it('leaves one shift where an earlier import had a day off', async () => {
+    const { save, listTimes } = await openAccount([
+      buildStoredShift('06:00-14:00', { status: 'cancelled' }),
+      buildManualShift(DATE, '08:00-16:00'),
+    ]);
+
+    await save(buildDatedDraft('09:00-17:00'));
+
+    expect(await listTimes()).toEqual(['08:00 – 16:00']);
+  });
+
+  it('keeps both stored shifts when the driver chooses to', async () => {
+    const { save, listTimes } = await openAccount([
+      buildStoredShift('06:00-14:00'),
+      buildManualShift(DATE, '15:00-20:00', { source: 'swap' }),
+    ]);
+
+    await save(buildDatedDraft('12:00-18:00'), { [SHIFT_ID]: true });
+
+    expect(await listTimes()).toEqual(['06:00 – 14:00', '15:00 – 20:00']);
+  });
+});
+
 it.each([
   ['rotating', buildWeeklyDraft('09:00-17:00')],
   ['dated', buildDatedDraft('09:00-17:00')],
