@@ -40,6 +40,9 @@ export function describeSwapParties(swap) {
 
 /** Says what the swap is waiting for, or how it ended. */
 export function describeSwapStatus(swap) {
+  if (swap.close_cause === 'backup_restored') {
+    return `${describeClosure(swap)}. If it had been approved, that still stands. If unsure, ask your depot admin.`;
+  }
   const isOfferer = swap.viewer_role === 'offerer';
   const offerer = getDriverName(swap, 'offerer');
   switch (swap.status) {
@@ -70,6 +73,7 @@ function describeDriverClosure(swap, role, explicitAction) {
 }
 
 function describeClosure(swap) {
+  if (swap.close_cause === 'backup_restored') return 'A server problem closed it';
   switch (swap.status) {
     case 'approved':
       return 'The depot admin approved it';

@@ -73,3 +73,11 @@ it.each([
 
   expect(listSwapActions(swap, { isAdmin })).toEqual(expected);
 });
+
+it('does not say that no shift changed hands when a restored backup closed the swap', () => {
+  const swap = buildPendingSwap({ status: 'cancelled', close_cause: 'backup_restored' });
+
+  expect(describeSwapStatus(swap)).toBe(
+    'A server problem closed it. If it had been approved, that still stands. If unsure, ask your depot admin.',
+  );
+});

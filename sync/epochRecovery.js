@@ -18,6 +18,11 @@ function listOperations({ record_type: recordType, record }) {
   return type.isImmutable || type.upload ? ['create'] : ['create', 'update'];
 }
 
+const getRecoveryFields = ({ record_type: recordType, record }) => ({
+  ...getRecordFields(record),
+  ...(record && RECORD_TYPES[recordType].getRecoveryChanges?.(record)),
+});
+
 /** Lists the dependencies of `changes`, such as photos, that the change log does not version. */
 async function listUploadedDependencies(connection, changes) {
   const ids = changes.flatMap(
@@ -48,7 +53,7 @@ export function recoverFromEpochChange({ store, device }, epoch) {
           recordType: change.record_type,
           operation,
           record: change.record ?? { id: change.record_id },
-          fields: getRecordFields(change.record),
+          fields: getRecoveryFields(change),
         }),
       ),
     );

@@ -36,6 +36,9 @@ export const DRIVER_RECORD_TYPES = {
     getRoute: (shift) => ['ShiftDetail', { shiftId: shift.id, date: shift.date }],
     getSortKey: (shift) => shift.date,
     fieldGroups: [['date', 'sign_on', 'sign_off', 'breaks']],
+    // Only the server sets `swapped_out`. A removed shift has no pay or reminder either.
+    getRecoveryChanges: ({ status }) =>
+      status === 'swapped_out' ? { status: 'cancelled', edited: true } : {},
   },
   overtime_entry: {
     ...SHIFT_ATTACHMENT,

@@ -11,6 +11,8 @@ import { LOG_RECORD_TYPES } from './log';
  * @property {(record: object) => string | null} [getParentId] Answers `parentIds`.
  * @property {(record: object) => string[]} [getDependencyIds] Records that must upload first.
  * @property {string[][]} [fieldGroups] Fields that are sent together when one of them changes.
+ * @property {(record: object) => object} [getRecoveryChanges] Replaces the values that the server
+ *   would refuse when the record is uploaded again after a backup is restored.
  * @property {boolean} [isImmutable] The server refuses an update.
  * @property {boolean} [isServerOwned] Only the server writes it.
  * @property {(mutation: object, account: object) => Promise<object | null>} [upload] Sends one

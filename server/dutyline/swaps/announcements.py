@@ -71,6 +71,12 @@ def build_closure_notice(swap: Swap, is_reoffered: bool) -> Notice:
             return Notice(
                 "Swap declined", f"{offerer_outcome} {reason}", f"{taker_outcome} {reason}"
             )
+        case "cancelled" if swap.close_cause == "backup_restored":
+            body = (
+                f"A server problem closed the swap for {shift}. "
+                "If it had been approved, that still stands. If unsure, ask your depot admin."
+            )
+            return Notice("Check your swap", body, body)
         case "cancelled":
             return Notice(
                 "Offer cancelled",

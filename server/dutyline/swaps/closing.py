@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dutyline.database import bypass_row_security
@@ -93,3 +93,9 @@ async def close_shift_offers(
 async def expire_swaps(session: AsyncSession) -> None:
     for swap in await lock_undecided_swaps(session, Swap.expires_at <= func.now()):
         await close_swap(session, swap, "expired")
+
+
+async def close_restored_swaps(session: AsyncSession) -> None:
+    """Cancel every undecided swap of a restored backup, since it may have been decided since."""
+    for swap in await lock_undecided_swaps(session, true()):
+        await close_swap(session, swap, "cancelled", "backup_restored")

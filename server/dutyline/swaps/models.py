@@ -22,7 +22,7 @@ SwapStatus = Literal[
     "expired",
 ]
 # Why a swap was cancelled or withdrawn, when the driver did not do so explicitly.
-CloseCause = Literal["shift_changed", "left_depot"]
+CloseCause = Literal["shift_changed", "left_depot", "backup_restored"]
 
 
 def create_reference_column(target: str) -> Mapped[Any]:

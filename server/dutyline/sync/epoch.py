@@ -8,6 +8,7 @@ from dutyline.accounts.authentication import RequestContext
 from dutyline.database import begin_transaction, get_unpooled_engine
 from dutyline.errors import ApiError
 from dutyline.records.models import SyncCounter
+from dutyline.swaps.closing import close_restored_swaps
 from dutyline.sync.schemas import EpochChangedResponse
 
 
@@ -47,3 +48,4 @@ async def start_new_epoch() -> None:
                 epoch=func.gen_random_uuid(), epoch_start_version=SyncCounter.version
             )
         )
+        await close_restored_swaps(session)

@@ -7,11 +7,12 @@ from dutyline.accounts.models import User
 from dutyline.jobs.models import Job
 from dutyline.jobs.service import run_job
 from dutyline.swaps import emails
-from tests.factories import begin_privileged_transaction
+from tests.factories import begin_privileged_transaction, create_signed_in_user
 from tests.swaps.support import (
     NEXT_DATE,
     PREVIOUS_DATE,
     SHIFT_DATE,
+    SwapClient,
     build_shift_fields,
     read_body,
     read_refusal,
@@ -183,3 +184,13 @@ async def test_decision_is_emailed_to_both_drivers(offerer, taker, approved_swap
         offerer.user.email: "Swap approved",
         taker.user.email: "Swap approved",
     }
+
+
+async def test_decision_clears_the_other_admins_notification(client, depot, offer, taker, approver):
+    other_admin = SwapClient(client, await create_signed_in_user(depot, role="admin"))
+    await taker.change_swap(offer, "accept")
+    assert await other_admin.list_notification_titles() == ["Swap to approve"]
+
+    await approver.change_swap(offer, "approve")
+
+    assert await other_admin.list_notification_titles() == []
