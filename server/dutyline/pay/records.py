@@ -3,7 +3,6 @@ from typing import Any
 from sqlalchemy import func, select
 
 from dutyline.accounts.authentication import RequestContext
-from dutyline.errors import ApiError
 from dutyline.pay import schemas
 from dutyline.pay.models import Payslip, Preferences, RateTable
 from dutyline.records.service import RecordService
@@ -19,9 +18,9 @@ class RateTableService(RecordService[RateTable]):
         row_count = await context.session.scalar(
             select(func.count()).where(RateTable.user_id == context.user_id)
         )
-        if row_count == 1:
-            raise ApiError(409, "last_rate_table", "Your only set of rates can't be deleted.")
-        await super().delete_row(context, row)
+        # A refused deletion would stay queued, and leave that phone with no rates.
+        if row_count != 1:
+            await super().delete_row(context, row)
 
 
 class PreferencesService(RecordService[Preferences]):
