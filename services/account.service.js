@@ -1,17 +1,37 @@
 // Changes to the account itself. Unlike the driver's records, these need a connection.
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getErrorCode } from '../api/errors';
+import { UserError, getErrorCode } from '../api/errors';
 import { useAccount } from '../context/AccountContext';
 import { getDatePart } from '../domain/calendar';
 import { deriveRecordId } from '../domain/recordIds';
 import { TIME_ZONE_BY_STATE, instantToWallClock } from '../domain/timeZone';
+import { listUploads } from '../sync/outboxReview';
 
 const SESSIONS_QUERY_KEY = ['/auth/sessions'];
+const DEPOT_RECORD_TYPES = ['bus_check', 'incident', 'message'];
 
-async function joinDepot({ api, credentials, store, userId }, depotId) {
+const hasQueuedDepotRecords = async (store) =>
+  (await listUploads(store)).some(
+    (upload) => DEPOT_RECORD_TYPES.includes(upload.record_type) && !upload.error_message,
+  );
+
+/** A check, incident or message that uploads after its driver has left reaches no admin. */
+async function uploadDepotRecords({ store, sync }) {
+  if (!(await hasQueuedDepotRecords(store))) return;
+  await sync.synchronize();
+  if (await hasQueuedDepotRecords(store)) {
+    throw new UserError(
+      'A check, incident or message is still waiting to upload to your current depot. Check Uploads, then try again.',
+    );
+  }
+}
+
+async function joinDepot(account, depotId) {
+  const { api, credentials, store, userId } = account;
   const previousProfile = await store.get('profile', userId);
   if (previousProfile.depot_id === depotId) return;
+  if (previousProfile.depot_id) await uploadDepotRecords(account);
   const { data: profile } = await api.put('/profile/depot', { depot_id: depotId });
   await store.write((writer) => writer.cache('profile', [profile]));
   // The server revokes every session of an admin whose role ends.

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { ChangeDepotScreen } from './ChangeDepotScreen';
-import { USER_ID } from '../../test/builders';
+import { DEPOT_ID, USER_ID } from '../../test/builders';
 import { OTHER_DEPOT, chooseOption, chooseOtherDepot, mockDepotRoutes } from '../../test/depots';
+import { buildIncident } from '../../test/logBuilders';
 import { fillField, pressButton } from '../../test/renderGates';
 import { renderScreen } from '../../test/renderScreen';
 
@@ -67,6 +68,16 @@ it('moves the driver after confirmation', async () => {
 
   await screen.findByText('Your depot is Northside');
   expect((await store.get('profile', USER_ID)).depot_id).toBe(OTHER_DEPOT.id);
+});
+
+it('stays at the depot until a queued incident has reached it', async () => {
+  const { store } = await renderScreen(ChangeDepotScreen, { mockServer: mockDepotRoutes() });
+  await store.write((writer) => writer.create('incident', buildIncident()));
+
+  await moveToOtherDepot();
+
+  await screen.findByText(/still waiting to upload to your current depot/);
+  expect((await store.get('profile', USER_ID)).depot_id).toBe(DEPOT_ID);
 });
 
 it('signs out an admin whose role ends', async () => {
