@@ -18,11 +18,17 @@ export const AUTOMATIC_ALLOWANCE_LABELS = {
   broken_shift: 'Broken shift allowance',
 };
 
-export const INACTIVE_SHIFT_LABELS = {
+const INACTIVE_SHIFT_LABELS = {
   cancelled: 'Removed',
   swapped_out: 'Swapped out',
   planned: 'Replaced by leave',
 };
+
+/** A roster shift that is cancelled but not `edited` was cancelled by an import. */
+export const describeInactiveShift = ({ status, source, edited }) =>
+  status === 'cancelled' && source === 'roster' && !edited
+    ? 'No longer rostered'
+    : INACTIVE_SHIFT_LABELS[status];
 
 export const doesSignOnNextDay = (shift) => getDatePart(shift.sign_on) !== shift.date;
 

@@ -10,7 +10,7 @@ import { SyncMark } from '../../components/SyncMark';
 import { formatDate, formatDuration, formatMoney, formatShiftTimes } from '../../domain/format';
 import { describeLeave } from '../../domain/leave';
 import { isHolidayShift } from '../../domain/scheduleStatus';
-import { INACTIVE_SHIFT_LABELS, describeFreeDay, joinDetails } from '../../domain/scheduleText';
+import { describeFreeDay, describeInactiveShift, joinDetails } from '../../domain/scheduleText';
 import { TOUCH_TARGET, radius, spacing } from '../../styles/theme';
 
 /** The cards of one day. Without `onOpenDay`, a day with no shift gets no card of its own. */
@@ -57,7 +57,7 @@ export function DayCards({ day, links, warnedShiftIds = [], onOpenDay }) {
           key={shift.id}
           date={date}
           shift={shift}
-          reason={INACTIVE_SHIFT_LABELS[shift.status]}
+          reason={describeInactiveShift(shift)}
           links={links}
         />
       ))}

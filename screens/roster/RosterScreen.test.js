@@ -148,6 +148,16 @@ it.each([
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
+it('does not call a shift that an import cancelled removed', async () => {
+  const fields = { source: 'roster', status: 'cancelled', edited: false };
+
+  await renderRoster({
+    records: { shift: [buildManualShift('2027-01-28', '09:00-12:00', fields)] },
+  });
+
+  expect(await screen.findByText('No longer rostered · 09:00 – 12:00')).toBeOnTheScreen();
+});
+
 it('lets a rostered driver work a day off', async () => {
   const { navigation } = await renderRoster();
 

@@ -12,7 +12,7 @@ import { Column, Row } from '../../components/Stack';
 import { SyncMark } from '../../components/SyncMark';
 import { countMinutesBetween, getDatePart } from '../../domain/calendar';
 import { formatInterval, formatShiftTimes, formatWeekday } from '../../domain/format';
-import { INACTIVE_SHIFT_LABELS, describeDuty, doesCrossMidnight } from '../../domain/scheduleText';
+import { describeDuty, describeInactiveShift, doesCrossMidnight } from '../../domain/scheduleText';
 import { SHIFT_KIND_LABELS, getShiftKind, listBrokenShiftGaps } from '../../domain/shift';
 import { spacing } from '../../styles/theme';
 
@@ -59,7 +59,7 @@ export function ShiftSummaryCard({ entry }) {
           {pay ? (
             <Chip label={SHIFT_KIND_LABELS[kind]} color={kind} />
           ) : (
-            <Chip label={INACTIVE_SHIFT_LABELS[shift.status]} color="highlightText" />
+            <Chip label={describeInactiveShift(shift)} color="highlightText" />
           )}
         </Row>
         <Row gap="none" align="baseline" isWrapping style={styles.times}>
