@@ -16,6 +16,7 @@ const SECTIONS = [
       'Incidents you log at their depot, with photos',
       'Your chat with the depot',
       'The times, breaks and routes of a shift you offer or accept in a swap',
+      'That leave or another shift clashes with a swap, if it stops them approving it',
     ],
   },
   {
@@ -23,7 +24,7 @@ const SECTIONS = [
     icon: 'eye-off-outline',
     color: 'success',
     statements: [
-      'Your roster, your other shifts or your leave',
+      'Your roster, or the details of your other shifts or leave',
       'Your rates, pay estimates, overtime, allowances or payslips',
       'Where you are at any time other than a bus check',
       'Your PIN or your signed-in devices',
@@ -34,7 +35,7 @@ const SECTIONS = [
     icon: 'people-outline',
     color: 'accent',
     statements: [
-      'Your first name and initial on a swap, with that shift’s times, breaks and routes. Nothing else.',
+      'Your first name and initial on a swap, with that shift’s times, breaks and routes. The driver who takes it also gets its duty number. Nothing else.',
     ],
   },
   {
