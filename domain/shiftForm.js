@@ -1,4 +1,5 @@
 // The typed forms of a shift and of the overtime and allowances attached to it.
+import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 import * as yup from 'yup';
 
@@ -11,6 +12,7 @@ import {
   hasReadableTimes,
   parseDutyForm,
 } from './dutyForm';
+import { pickChangedFields } from './formChanges';
 import { parseCents, parseHours } from './input';
 import { getShiftDuty } from './shift';
 
@@ -86,3 +88,25 @@ export const allowanceFormSchema = yup.object({
       (text) => !text || parseCents(text) <= MAX_ALLOWANCE_CENTS,
     ),
 });
+
+const TIME_FIELDS = ['sign_on', 'sign_off', 'breaks'];
+
+export const formatShiftForm = (shift) => ({
+  ...formatDutyForm(getShiftDuty(shift)),
+  date: shift.date,
+});
+
+/**
+ * Applies the driver's edits to `shift`, which a sync may have changed since the form opened. The
+ * times were validated together, so they are applied together.
+ */
+export function applyShiftFormChanges(shift, initialValues, values) {
+  const changes = pickChangedFields(initialValues, values);
+  const hasNewTimes = TIME_FIELDS.some((name) => name in changes);
+  return {
+    ...values,
+    ...formatShiftForm(shift),
+    ...changes,
+    ...(hasNewTimes && pick(values, TIME_FIELDS)),
+  };
+}

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { RepeatDatesField, ShiftPresets } from './AddShiftFields';
 import { MissingShift } from './ShiftDetailScreen';
 import { ShiftPreview } from './ShiftPreview';
@@ -8,13 +10,14 @@ import { DutyFields } from '../../components/form/DutyFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SwitchField } from '../../components/form/SwitchField';
 import { useFeedback } from '../../context/FeedbackContext';
-import { EMPTY_DUTY_FORM, formatDutyForm, parseDutyForm } from '../../domain/dutyForm';
+import { EMPTY_DUTY_FORM, parseDutyForm } from '../../domain/dutyForm';
 import { formatCount, formatDate, formatDuration } from '../../domain/format';
 import { doesPickOwnShifts } from '../../domain/rates';
-import { getShiftDuty } from '../../domain/shift';
 import { countCoveredOvertimeMinutes, reduceOvertime } from '../../domain/shiftChanges';
 import {
   DATE_LIMITS,
+  applyShiftFormChanges,
+  formatShiftForm,
   listChosenDates,
   parseValidDuty,
   shiftFormSchema,
@@ -83,6 +86,7 @@ function AddShiftForm({ date, onDone }) {
 function EditShiftForm({ entry, isMove, onDone }) {
   const { shift } = entry;
   const editShift = useEditShift();
+  const [initialValues] = useState({ ...formatShiftForm(shift), reduces_overtime: true });
 
   function countCoveredMinutes(values) {
     const duty = parseValidDuty(values);
@@ -92,11 +96,12 @@ function EditShiftForm({ entry, isMove, onDone }) {
     values.reduces_overtime ? countCoveredMinutes(values) : 0;
 
   async function handleSubmit(values) {
+    const savedValues = applyShiftFormChanges(shift, initialValues, values);
     await editShift.mutateAsync({
       entry,
-      duty: parseDutyForm(values),
-      date: values.date,
-      coveredOvertimeMinutes: countReducedMinutes(values),
+      duty: parseDutyForm(savedValues),
+      date: savedValues.date,
+      coveredOvertimeMinutes: countReducedMinutes(savedValues),
     });
     onDone();
   }
@@ -105,11 +110,7 @@ function EditShiftForm({ entry, isMove, onDone }) {
     <FormScreen
       title={isMove ? 'Move shift' : 'Edit shift'}
       submitLabel={isMove ? 'Move shift' : 'Save shift'}
-      initialValues={{
-        ...formatDutyForm(getShiftDuty(shift)),
-        date: shift.date,
-        reduces_overtime: true,
-      }}
+      initialValues={initialValues}
       validationSchema={shiftFormSchema}
       onSubmit={handleSubmit}
     >

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ShiftFormScreen } from './ShiftFormScreen';
 import { buildManualShift } from '../../test/builders';
@@ -78,6 +78,41 @@ describe('adding', () => {
     expect(await store.list('shift', { from: '2027-01-12' })).toMatchObject([
       { sign_on: '2027-01-12T18:00', routes: ['431'] },
       { sign_on: '2027-01-14T18:00', routes: ['431'] },
+    ]);
+  });
+});
+
+describe('editing a shift that another phone changes while the form is open', () => {
+  async function renderAndPull(changes) {
+    const context = await renderForm({ shiftId: mondayShift.id });
+    await screen.findByDisplayValue('18:00');
+    await act(() =>
+      context.store.write((writer) => writer.cache('shift', [{ ...mondayShift, ...changes }])),
+    );
+    return context;
+  }
+
+  it('keeps its routes when the times are edited', async () => {
+    const { store, navigation } = await renderAndPull({ routes: ['370'] });
+
+    await enterTimes('1700', '2300');
+    await pressButton('Save shift');
+
+    await waitForClose(navigation);
+    expect(await store.list('shift')).toMatchObject([
+      { sign_on: '2027-01-11T17:00', routes: ['370'] },
+    ]);
+  });
+
+  it('saves both times as shown when one of them is edited', async () => {
+    const { store, navigation } = await renderAndPull({ sign_on: '2027-01-11T22:00' });
+
+    await fillField('Sign off', '2100');
+    await pressButton('Save shift');
+
+    await waitForClose(navigation);
+    expect(await store.list('shift')).toMatchObject([
+      { sign_on: '2027-01-11T18:00', sign_off: '2027-01-11T21:00' },
     ]);
   });
 });

@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { EditProfileScreen } from './EditProfileScreen';
-import { USER_ID } from '../../test/builders';
+import { USER_ID, buildProfile } from '../../test/builders';
 import { fillField, pressButton } from '../../test/renderGates';
 import { renderScreen } from '../../test/renderScreen';
 
@@ -16,6 +16,22 @@ it('saves the emergency details while offline', async () => {
     phone: '0491 570 006',
     emergency_contact: null,
     sync: 'local',
+  });
+});
+
+it('keeps a field that another phone changed while the form was open', async () => {
+  const { navigation, store } = await renderScreen(EditProfileScreen);
+  await fillField('Full name', 'Renamed Driver');
+  await act(() =>
+    store.write((writer) => writer.cache('profile', [buildProfile({ phone: '0491 570 006' })])),
+  );
+
+  await pressButton('Save profile');
+
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Home'));
+  expect(await store.get('profile', USER_ID)).toMatchObject({
+    name: 'Renamed Driver',
+    phone: '0491 570 006',
   });
 });
 

@@ -6,6 +6,7 @@ import { Banner } from '../../../components/Banner';
 import { IconButton } from '../../../components/IconButton';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useFeedback } from '../../../context/FeedbackContext';
+import { pickChangedFields } from '../../../domain/formChanges';
 import { formatRateForm, parseRateForm, rateFormSchema } from '../../../domain/rateForm';
 import { DEFAULT_RATES, findRateTable } from '../../../domain/rates';
 import { useToday } from '../../../hooks/useNow';
@@ -33,10 +34,11 @@ export function RateFormScreen({ navigation, route }) {
   const initialRow = editedRow ?? findRateTable(rateTables, today) ?? BLANK_RATES;
 
   async function handleSubmit(values) {
+    const shownRow = editedRow ?? findRateTable(rateTables, values.effective_from) ?? {};
     await saveRates.mutateAsync({
       rateTableId: editedRow?.id,
       date: values.effective_from,
-      values: parseRateForm(values),
+      values: pickChangedFields(shownRow, parseRateForm(values)),
     });
     showToast('Rates saved');
     navigation.goBack();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildRateTable } from '../../../test/builders';
 import { fillField, pressButton, pressRole } from '../../../test/interactions';
@@ -48,6 +48,26 @@ it('shows the rates of the chosen date in the fields that were not changed', asy
 
   expect(screen.getByLabelText('Base hourly rate')).toHaveDisplayValue('30.00');
   expect(screen.getByLabelText('Sunday')).toHaveDisplayValue('2.25');
+});
+
+it('keeps a rate that another phone changed while the form was open', async () => {
+  const row = buildRateTable();
+  const { store } = await renderPayRoute('RateForm', {
+    records: { rate_table: [row] },
+    params: { rateTableId: row.id },
+  });
+  await fillField('Sunday', '2.25');
+  await act(() =>
+    store.write((writer) =>
+      writer.cache('rate_table', [{ ...row, base_rate_millicents: 3_300_000 }]),
+    ),
+  );
+
+  await saveForm();
+
+  expect(await store.list('rate_table')).toMatchObject([
+    { sunday_multiplier: 2.25, base_rate_millicents: 3_300_000 },
+  ]);
 });
 
 it('sets a first meal allowance for past shifts too', async () => {
