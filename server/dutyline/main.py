@@ -16,6 +16,7 @@ from starlette.exceptions import HTTPException
 import dutyline.models  # noqa: F401  Registers every table, so that foreign keys resolve.
 from dutyline.accounts.router import router as accounts_router
 from dutyline.body_limit import BodyLimitMiddleware
+from dutyline.cache_control import NoStoreMiddleware
 from dutyline.chat.router import router as chat_router
 from dutyline.checks.router import router as checks_router
 from dutyline.config import get_settings
@@ -95,6 +96,7 @@ def build_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     add_exception_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
