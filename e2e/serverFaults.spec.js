@@ -15,6 +15,7 @@ import {
   startPrivatePostgres,
   startPrivateRedis,
 } from './support/privateServices.mjs';
+import { NEXT_MONDAY } from './support/swaps';
 
 const PHASE_DURATION_MS = 1500;
 const RECOVERY_TIMEOUT_MS = 90_000;
@@ -112,27 +113,35 @@ for (const [name, service] of Object.entries(SERVICES)) {
   });
 }
 
-test('after a backup is restored, a phone uploads what it lacked', async () => {
+/** Returns the function that restores the backup, as docs/deployment.md describes. */
+async function createBackup() {
   const databaseUrl = stack.environment.DATABASE_URL;
   const backupPath = path.join(postgres.directory, 'backup.dump');
+  await runPostgresCommand('pg_dump', ['--format', 'custom', '--file', backupPath, databaseUrl]);
+  return async () => {
+    await dropDatabase(databaseUrl);
+    await createDatabaseIfMissing(databaseUrl);
+    await runPostgresCommand('pg_restore', [
+      '--single-transaction',
+      '--dbname',
+      databaseUrl,
+      backupPath,
+    ]);
+    await runServerCommand(stack.environment, 'dutyline', ['start-sync-epoch']);
+  };
+}
+
+test('after a backup is restored, a phone uploads what it lacked', async () => {
   const user = await createUser(stack);
   const phone = await openHeadlessPhone(stack, user);
   const editedShiftId = await saveShift(phone);
   await phone.synchronize();
-  await runPostgresCommand('pg_dump', ['--format', 'custom', '--file', backupPath, databaseUrl]);
+  const restoreBackup = await createBackup();
   const laterShiftId = await saveShift(phone);
   await phone.store.write((writer) => writer.update('shift', editedShiftId, { routes: ['431'] }));
   await phone.synchronize();
 
-  await dropDatabase(databaseUrl);
-  await createDatabaseIfMissing(databaseUrl);
-  await runPostgresCommand('pg_restore', [
-    '--single-transaction',
-    '--dbname',
-    databaseUrl,
-    backupPath,
-  ]);
-  await runServerCommand(stack.environment, 'dutyline', ['start-sync-epoch']);
+  await restoreBackup();
   await phone.synchronize();
   await phone.kill();
 
@@ -140,4 +149,25 @@ test('after a backup is restored, a phone uploads what it lacked', async () => {
     (await listServerShifts(user)).map(({ id, routes }) => [id, routes]),
   );
   expect(routesById).toEqual({ [editedShiftId]: ['431'], [laterShiftId]: [] });
+});
+
+test('after a backup is restored, a shift that was swapped since stays with its taker', async () => {
+  const shift = buildManualShift(NEXT_MONDAY, '08:00-12:00');
+  const admin = await createUser(stack, { isAdmin: true });
+  const offerer = await createUser(stack, { depotId: admin.depotId, records: { shift: [shift] } });
+  const taker = await createUser(stack, { depotId: admin.depotId });
+  const { data: swap } = await offerer.api.post('/swaps', { shift_id: shift.id });
+  await taker.api.post(`/swaps/${swap.id}/accept`, {});
+  const restoreBackup = await createBackup();
+  await admin.api.post(`/swaps/${swap.id}/approve`);
+  const phones = [await openHeadlessPhone(stack, offerer), await openHeadlessPhone(stack, taker)];
+
+  await restoreBackup();
+  for (const phone of phones) {
+    await phone.synchronize();
+    await phone.kill();
+  }
+
+  expect(await listServerShifts(offerer)).toMatchObject([{ status: 'cancelled' }]);
+  expect(await listServerShifts(taker)).toMatchObject([{ status: 'planned', source: 'swap' }]);
 });
