@@ -1,10 +1,10 @@
+import { Banner } from './Banner';
 import { useFeedback } from '../context/FeedbackContext';
 import { useDevice } from '../context/RuntimeContext';
 import {
   useChangeNotificationPermissions,
   useNotificationPermissions,
 } from '../services/reminders.service';
-import { Banner } from './Banner';
 
 function findProblem({ canNotify, canAskAgain, areAlarmsExact }, notifications) {
   if (!canNotify) {

@@ -1,8 +1,8 @@
-import { createSqlite } from '../test/sqlite';
 import { selectLocalValue } from './localValues';
 import { MIGRATIONS, migrateDatabase } from './migrations';
 import { selectMutations } from './outbox';
 import { selectRecords } from './records';
+import { createSqlite } from '../test/sqlite';
 
 // For each schema version, the same data as that version stored it.
 const SAMPLE_DATA_BY_VERSION = {
