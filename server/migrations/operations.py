@@ -51,12 +51,18 @@ def create_timestamp_column(name: str) -> sa.Column[Any]:
     return sa.Column(name, sa.DateTime(timezone=True), nullable=False, server_default=sa.func.now())
 
 
+def create_shift_foreign_key(user_column: str, shift_column: str) -> sa.ForeignKeyConstraint:
+    return sa.ForeignKeyConstraint(
+        [user_column, shift_column], ["shifts.user_id", "shifts.id"], ondelete="CASCADE"
+    )
+
+
 def create_private_record_table(table_name: str, record_type: str, *items: Any) -> None:
-    """Create the table of a `UserRecord` that is synced and that only its owner can access."""
+    """Create the table of a `PrivateRecord`: synced, and only its owner can access it."""
     op.create_table(
         table_name,
+        create_user_id_column(primary_key=True),
         sa.Column("id", sa.Uuid, primary_key=True),
-        create_user_id_column(index=True),
         *items,
     )
     secure_table(table_name, "SELECT, INSERT, UPDATE, DELETE", all="user_id = request_user_id()")

@@ -3,7 +3,7 @@ import datetime
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dutyline.database import Base
-from dutyline.records.models import UserRecord
+from dutyline.records.models import PrivateRecord
 
 
 class PublicHoliday(Base):
@@ -15,7 +15,7 @@ class PublicHoliday(Base):
     name: Mapped[str]
 
 
-class HolidayOverride(UserRecord):
+class HolidayOverride(PrivateRecord):
     """A driver's own holiday or, when `is_removed`, a listed holiday that does not apply."""
 
     __tablename__ = "holiday_overrides"

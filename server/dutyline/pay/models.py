@@ -5,12 +5,12 @@ from typing import Annotated
 from sqlalchemy import Numeric
 from sqlalchemy.orm import Mapped, mapped_column
 
-from dutyline.records.models import UserRecord
+from dutyline.records.models import PrivateRecord
 
 HundredthsColumn = Annotated[Decimal, mapped_column(Numeric(5, 2))]
 
 
-class RateTable(UserRecord):
+class RateTable(PrivateRecord):
     __tablename__ = "rate_tables"
 
     effective_from: Mapped[date]
@@ -34,7 +34,7 @@ class RateTable(UserRecord):
     broken_shift_allowance_cents: Mapped[int | None]
 
 
-class Preferences(UserRecord):
+class Preferences(PrivateRecord):
     """Settings that an admin must not read, so they are not on the user row."""
 
     __tablename__ = "preferences"
@@ -46,7 +46,7 @@ class Preferences(UserRecord):
     pay_period_start: Mapped[date]
 
 
-class Payslip(UserRecord):
+class Payslip(PrivateRecord):
     __tablename__ = "payslips"
 
     period_start: Mapped[date]

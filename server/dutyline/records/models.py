@@ -9,7 +9,7 @@ from dutyline.database import Base
 
 
 class UserRecord(Base):
-    """A row that belongs to one user and whose id is generated on their phone."""
+    """A row with a random id that belongs to one user, and that their depot may read."""
 
     __abstract__ = True
 
@@ -17,6 +17,21 @@ class UserRecord(Base):
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), index=True, sort_order=-1
     )
+
+
+class PrivateRecord(Base):
+    """A row that only its user can access.
+
+    Its id may be derived from the user id and a date. The key includes `user_id`, so that another
+    user can neither detect the row by a conflict nor take its id.
+    """
+
+    __abstract__ = True
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, sort_order=-2
+    )
+    id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
 
 
 class SyncCounter(Base):

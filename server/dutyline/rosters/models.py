@@ -5,10 +5,10 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from dutyline.records.models import UserRecord
+from dutyline.records.models import PrivateRecord
 
 
-class RosterPattern(UserRecord):
+class RosterPattern(PrivateRecord):
     """One immutable version of a rotating roster, with its lines."""
 
     __tablename__ = "roster_patterns"

@@ -3,23 +3,24 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import DateTime, ForeignKeyConstraint, Index, Numeric, UniqueConstraint
+from sqlalchemy import DateTime, ForeignKeyConstraint, Index, Numeric
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from dutyline.records.models import UserRecord
+from dutyline.records.models import PrivateRecord
 
 
-def create_shift_foreign_key() -> ForeignKeyConstraint:
-    """Reference a shift of the same user. A foreign key check ignores row-level security."""
+def create_shift_foreign_key(
+    user_column: str = "user_id", shift_column: str = "shift_id"
+) -> ForeignKeyConstraint:
     return ForeignKeyConstraint(
-        ["shift_id", "user_id"], ["shifts.id", "shifts.user_id"], ondelete="CASCADE"
+        [user_column, shift_column], ["shifts.user_id", "shifts.id"], ondelete="CASCADE"
     )
 
 
-class Shift(UserRecord):
+class Shift(PrivateRecord):
     __tablename__ = "shifts"
-    __table_args__ = (UniqueConstraint("id", "user_id"), Index(None, "user_id", "sign_on"))
+    __table_args__ = (Index(None, "user_id", "sign_on"),)
 
     date: Mapped[dt.date]
     sign_on: Mapped[dt.datetime] = mapped_column(DateTime(timezone=False))
@@ -34,7 +35,7 @@ class Shift(UserRecord):
     holiday_confirmed: Mapped[bool]
 
 
-class OvertimeEntry(UserRecord):
+class OvertimeEntry(PrivateRecord):
     __tablename__ = "overtime_entries"
     __table_args__ = (create_shift_foreign_key(),)
 
@@ -44,7 +45,7 @@ class OvertimeEntry(UserRecord):
     note: Mapped[str]
 
 
-class Allowance(UserRecord):
+class Allowance(PrivateRecord):
     __tablename__ = "allowances"
     __table_args__ = (create_shift_foreign_key(),)
 
@@ -53,7 +54,7 @@ class Allowance(UserRecord):
     amount_cents: Mapped[int]
 
 
-class LeaveEntry(UserRecord):
+class LeaveEntry(PrivateRecord):
     __tablename__ = "leave_entries"
 
     date: Mapped[dt.date]

@@ -60,5 +60,9 @@ async def exchange_shifts(session: AsyncSession, swap: Swap, taker_id: UUID) -> 
             given_shift_id=swap.shift_id,
             display_name=swap.offerer_display_name,
         )
-        swap.return_shift_copy_id = await move_shift(session, swap.return_shift_id, swap.offerer_id)
-    swap.shift_copy_id = await move_shift(session, swap.shift_id, taker_id)
+        swap.return_shift_copy_id = await move_shift(
+            session, swap.return_shift_id, owner_id=taker_id, recipient_id=swap.offerer_id
+        )
+    swap.shift_copy_id = await move_shift(
+        session, swap.shift_id, owner_id=swap.offerer_id, recipient_id=taker_id
+    )

@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dutyline.database import Base
+from dutyline.shifts.models import create_shift_foreign_key
 
 # A swap is undecided while it is `open`, `proposed` (a trade that awaits the offerer) or `pending`
 # (awaiting an admin). Every other status is final.
@@ -34,6 +35,10 @@ class Swap(Base):
 
     __tablename__ = "swaps"
     __table_args__ = (
+        create_shift_foreign_key("offerer_id", "shift_id"),
+        create_shift_foreign_key("taker_id", "return_shift_id"),
+        create_shift_foreign_key("taker_id", "shift_copy_id"),
+        create_shift_foreign_key("offerer_id", "return_shift_copy_id"),
         Index(None, "depot_id", "status", "expires_at"),
         Index(
             "ix_swaps_history",
@@ -45,6 +50,7 @@ class Swap(Base):
         Index(None, "expires_at", postgresql_where=text("closed_at IS NULL")),
         Index(
             "uq_swaps_undecided_shift_id",
+            "offerer_id",
             "shift_id",
             unique=True,
             postgresql_where=text("closed_at IS NULL"),
@@ -57,18 +63,18 @@ class Swap(Base):
 
     offerer_id: Mapped[UUID] = create_reference_column("users.id")
     offerer_display_name: Mapped[str]
-    shift_id: Mapped[UUID] = create_reference_column("shifts.id")
+    shift_id: Mapped[UUID] = mapped_column(index=True)
     # A `SwapShift`: all that other people may see of the shift.
     shift_details: Mapped[dict[str, Any]] = mapped_column(JSONB)
 
     taker_id: Mapped[UUID | None] = create_reference_column("users.id")
     taker_display_name: Mapped[str | None]
-    return_shift_id: Mapped[UUID | None] = create_reference_column("shifts.id")
+    return_shift_id: Mapped[UUID | None] = mapped_column(index=True)
     return_shift_details: Mapped[dict[str, Any] | None] = mapped_column(JSONB)
 
     # The shifts that approval created for the taker and, in a trade, for the offerer.
-    shift_copy_id: Mapped[UUID | None] = create_reference_column("shifts.id")
-    return_shift_copy_id: Mapped[UUID | None] = create_reference_column("shifts.id")
+    shift_copy_id: Mapped[UUID | None] = mapped_column(index=True)
+    return_shift_copy_id: Mapped[UUID | None] = mapped_column(index=True)
 
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     # The earlier of the two shifts' sign-ons.

@@ -35,12 +35,15 @@ async def get_held_shift(session: AsyncSession, user_id: UUID, shift_id: UUID) -
     return shift
 
 
-async def find_undecided_swap(session: AsyncSession, shift_id: UUID) -> Swap | None:
-    """Return the swap in which `shift_id` is offered or proposed in return."""
+async def find_undecided_swap(session: AsyncSession, user_id: UUID, shift_id: UUID) -> Swap | None:
+    """Return the swap in which `user_id` offers `shift_id` or proposes it in return."""
     swap: Swap | None = await session.scalar(
         select(Swap).where(
             Swap.closed_at.is_(None),
-            or_(Swap.shift_id == shift_id, Swap.return_shift_id == shift_id),
+            or_(
+                (Swap.offerer_id == user_id) & (Swap.shift_id == shift_id),
+                (Swap.taker_id == user_id) & (Swap.return_shift_id == shift_id),
+            ),
         )
     )
     return swap
@@ -74,9 +77,11 @@ async def check_availability(
         raise ApiError(409, "shift_overlap", f"{subject} another shift that overlaps this one.")
 
 
-async def move_shift(session: AsyncSession, shift_id: UUID, recipient_id: UUID) -> UUID:
+async def move_shift(
+    session: AsyncSession, shift_id: UUID, *, owner_id: UUID, recipient_id: UUID
+) -> UUID:
     """Mark the shift as swapped out, give the recipient a copy and return the copy's id."""
-    shift = await session.get_one(Shift, shift_id)
+    shift = await session.get_one(Shift, (owner_id, shift_id))
     shift.status = "swapped_out"
     shared_breaks = copy_shift_details(shift)["breaks"]
     copy = Shift(

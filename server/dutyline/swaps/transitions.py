@@ -39,7 +39,7 @@ async def offer_shift(context: RequestContext, shift_id: UUID) -> UUID:
         await lock_depot_swaps(session, depot_id)
         details = copy_shift_details(await get_held_shift(session, context.user_id, shift_id))
         expires_at = await require_future_sign_on(session, depot_id, details)
-        swap = await find_undecided_swap(session, shift_id)
+        swap = await find_undecided_swap(session, context.user_id, shift_id)
         if swap is None:
             swap = Swap(
                 depot_id=depot_id,
@@ -96,7 +96,7 @@ async def attach_return_shift(context: RequestContext, swap: Swap, shift_id: UUI
     session = context.session
     details = copy_shift_details(await get_held_shift(session, context.user_id, shift_id))
     sign_on = await require_future_sign_on(session, swap.depot_id, details)
-    if await find_undecided_swap(session, shift_id):
+    if await find_undecided_swap(session, context.user_id, shift_id):
         raise ShiftInSwapError
     swap.return_shift_id = shift_id
     swap.return_shift_details = details

@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects.postgresql import JSONB
 
-from migrations.operations import create_private_record_table
+from migrations.operations import create_private_record_table, create_shift_foreign_key
 
 revision = "0004"
 down_revision = "0003"
@@ -38,9 +38,7 @@ def create_roster_table() -> None:
 def create_shift_reference() -> list[sa.schema.SchemaItem]:
     return [
         sa.Column("shift_id", sa.Uuid, nullable=False, index=True),
-        sa.ForeignKeyConstraint(
-            ["shift_id", "user_id"], ["shifts.id", "shifts.user_id"], ondelete="CASCADE"
-        ),
+        create_shift_foreign_key("user_id", "shift_id"),
     ]
 
 
@@ -59,7 +57,6 @@ def create_shift_tables() -> None:
         sa.Column("edited", sa.Boolean, nullable=False),
         sa.Column("broken_allowance_removed", sa.Boolean, nullable=False),
         sa.Column("holiday_confirmed", sa.Boolean, nullable=False),
-        sa.UniqueConstraint("id", "user_id"),
     )
     op.create_index(None, "shifts", ["user_id", "sign_on"])
     create_private_record_table(

@@ -6,7 +6,12 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects.postgresql import JSONB
 
-from migrations.operations import create_timestamp_column, hide_from_planner, secure_table
+from migrations.operations import (
+    create_shift_foreign_key,
+    create_timestamp_column,
+    hide_from_planner,
+    secure_table,
+)
 
 revision = "0007"
 down_revision = "0006"
@@ -26,14 +31,14 @@ def upgrade() -> None:
         sa.Column("status", sa.Text, nullable=False),
         create_reference_column("offerer_id", "users.id", nullable=False),
         sa.Column("offerer_display_name", sa.Text, nullable=False),
-        create_reference_column("shift_id", "shifts.id", nullable=False),
+        sa.Column("shift_id", sa.Uuid, nullable=False, index=True),
         sa.Column("shift_details", JSONB, nullable=False),
         create_reference_column("taker_id", "users.id", nullable=True),
         sa.Column("taker_display_name", sa.Text),
-        create_reference_column("return_shift_id", "shifts.id", nullable=True),
+        sa.Column("return_shift_id", sa.Uuid, nullable=True, index=True),
         sa.Column("return_shift_details", JSONB),
-        create_reference_column("shift_copy_id", "shifts.id", nullable=True),
-        create_reference_column("return_shift_copy_id", "shifts.id", nullable=True),
+        sa.Column("shift_copy_id", sa.Uuid, nullable=True, index=True),
+        sa.Column("return_shift_copy_id", sa.Uuid, nullable=True, index=True),
         create_timestamp_column("created_at"),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("accepted_at", sa.DateTime(timezone=True)),
@@ -41,6 +46,10 @@ def upgrade() -> None:
         sa.Column("closed_at", sa.DateTime(timezone=True)),
         sa.Column("close_cause", sa.Text),
         sa.Column("decline_reason", sa.Text),
+        create_shift_foreign_key("offerer_id", "shift_id"),
+        create_shift_foreign_key("taker_id", "return_shift_id"),
+        create_shift_foreign_key("taker_id", "shift_copy_id"),
+        create_shift_foreign_key("offerer_id", "return_shift_copy_id"),
     )
     op.create_index(None, "swaps", ["depot_id", "status", "expires_at"])
     op.create_index(
@@ -54,7 +63,7 @@ def upgrade() -> None:
     op.create_index(
         "uq_swaps_undecided_shift_id",
         "swaps",
-        ["shift_id"],
+        ["offerer_id", "shift_id"],
         unique=True,
         postgresql_where=is_undecided,
     )

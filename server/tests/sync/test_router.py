@@ -87,6 +87,14 @@ async def test_update_of_another_drivers_shift_is_not_found(client, shift_id):
     assert (response["results"][0]["error"]["code"], response["changes"]) == ("not_found", [])
 
 
+async def test_create_does_not_reveal_that_another_user_has_the_id(client, admin, shift_id):
+    mutation = build_mutation("shift", shift_id, "create", SHIFT_FIELDS)
+
+    response = await push_mutations(client, admin, mutation)
+
+    assert response["results"][0]["status"] == "applied"
+
+
 async def test_overtime_cannot_attach_to_another_drivers_shift(client, shift_id):
     fields = {"shift_id": shift_id, "minutes": 30, "multiplier": 1.5}
     mutation = build_mutation("overtime_entry", uuid4(), "create", fields)
