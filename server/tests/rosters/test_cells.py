@@ -216,3 +216,30 @@ def test_grid_cell_routes(text):
 
 def test_name_in_a_grid_cell_is_discarded():
     assert parse_grid_cell("05:30-13:30\nJ Nguyen").source_text == "05:30-13:30"
+
+
+def test_surname_alone_in_a_grid_cell_is_discarded():
+    assert "Nguyen" not in parse_grid_cell("Nguyen").model_dump_json()
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_duty_number"),
+    [("Bus 2104", None), ("7h 30m", None), ("370/601", None), ("NGT-412", "NGT-412")],
+)
+def test_duty_number_is_told_from_other_numbers(text, expected_duty_number):
+    row = parse_grid_cell(f"{text}\n05:30-13:30")
+
+    assert (row.duty_number, row.needs_review) == (expected_duty_number, False)
+
+
+def test_meal_between_stacked_sign_on_and_sign_off():
+    assert get_times(parse_grid_cell("05:30\n10:00-10:30\n13:30")) == "05:30 10:00 10:30 13:30"
+
+
+@pytest.mark.parametrize("text", ["05:30\n13:30\n7:30\n8:00", "05:30-13:30\nSICK", "SP 0530"])
+def test_ambiguous_grid_cell_is_flagged(text):
+    assert parse_grid_cell(text).needs_review
+
+
+def test_x_marks_the_morning_after_midnight():
+    assert get_times(parse_times("430p", "1230x")) == "16:30 00:30"

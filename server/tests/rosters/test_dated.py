@@ -71,3 +71,17 @@ def test_calendar_with_dates_as_titles():
     result = parse_sections(*sections)
 
     assert [row.date.day for row in result.rows if row.sign_on] == [1, 8]
+
+
+def test_skipped_date_is_flagged_when_days_off_are_listed():
+    rows = parse_table(
+        "Date|Start|Finish", "1/3/27|05:30|13:30", "2/3/27|RDO", "4/3/27|05:30|13:30"
+    ).rows
+
+    assert (rows[2].date, get_reasons(rows[2])) == (date(2027, 3, 3), [("day", "missing", None)])
+
+
+def test_ditto_mark_repeats_the_date():
+    rows = parse_table("Date|Start|Finish", "1/3/27|05:30|09:30", '"|14:30|18:30').rows
+
+    assert [(row.sign_on, row.sign_off) for row in rows] == [("05:30", "18:30")]

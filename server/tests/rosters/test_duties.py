@@ -35,7 +35,7 @@ def test_headings_inside_one_duty_table():
     assert get_sign_ons(table) == ["05:00"] * 5 + ["07:00", None]
 
 
-def test_duty_with_several_overlapping_times_is_flagged():
+def test_duty_table_with_columns_for_each_day_type():
     table = create_section(
         "|Mon-Fri||Saturday||Sunday|",
         "Duty|On|Off|On|Off|On|Off",
@@ -43,7 +43,32 @@ def test_duty_with_several_overlapping_times_is_flagged():
         header_count=2,
     )
 
+    assert get_sign_ons(table) == ["05:00"] * 5 + ["07:00", "08:00"]
+
+
+def test_duty_tables_side_by_side_under_their_day_types():
+    table = create_section(
+        "Weekday duties|||Weekend duties||",
+        "Duty|On|Off|Duty|On|Off",
+        "412|05:00|13:00|411|06:00|14:00",
+        "413|05:30|13:30|412|07:00|15:00",
+        header_count=2,
+        merges=[((0, 0), (2, 0)), ((3, 0), (5, 0))],
+    )
+
+    assert get_sign_ons(table) == ["05:00"] * 5 + ["07:00"] * 2
+
+
+def test_duty_with_several_overlapping_times_is_flagged():
+    table = create_section("Duty|On|Off|On|Off", "412|05:00|13:00|07:00|15:00")
+
     assert all(row.needs_review for row in parse_sections(GRID, table).rows)
+
+
+def test_day_type_column_gives_the_days_that_a_duty_runs():
+    table = create_section("Day Type|Duty|On|Off", "M-F|412|05:00|13:00", "Sat|412|07:00|15:00")
+
+    assert get_sign_ons(table) == ["05:00"] * 5 + ["07:00", None]
 
 
 def test_effective_date_does_not_restrict_a_duty_table():

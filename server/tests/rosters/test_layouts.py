@@ -359,3 +359,24 @@ def test_times_in_a_note_are_not_a_break():
     row = parse_table("Line|Day|On|Off|Notes", "1|Mon|0530|1330|0810-0850 school run").rows[0]
 
     assert get_times(row) == "05:30 13:30"
+
+
+def test_line_headings_do_not_start_rotations():
+    sections = [
+        create_section("Day|On|Off", "Mon|05:30|13:30", heading=f"Roster line {number}")
+        for number in (1, 2)
+    ]
+
+    assert [rotation.line_count for rotation in parse_sections(*sections).rotations] == [2]
+
+
+def test_line_that_reads_as_a_note_is_kept_and_flagged():
+    result = parse_table(WEEK_HEADER, f"1{EARLY_WEEK}", "2||||Total relief", f"3{LATE_WEEK}")
+
+    assert (result.rows[7].line_label, result.rows[7].needs_review) == ("2", True)
+
+
+def test_weekday_that_no_line_lists_is_flagged():
+    result = parse_table("Line|Day|On|Off", "1|Mon|RDO", "1|Wed|05:30|13:30")
+
+    assert get_reasons(result.rows[1]) == [("day", "missing", None)]

@@ -2,11 +2,13 @@
 
 The stages, in order, each with the modules that it uses:
 
-1. `pages` turns characters into lines of text: `words`, `drawings`, `lines`.
-2. `tables` turns lines into cells: `headers`, `captions`, `columns`, `untitled_columns`, `rows`,
-   `cells`. `roles` and `inference` decide what each column holds.
-3. `entries` turns cells into each day's values: `values`, `free_text`, `times`, `dates`, `codes`.
-4. `roster` checks and arranges the days: `duties`, `shifts`, `roster_lines`, `rotations`, `dated`.
+1. `pages` turns characters into lines of text: `words`, `drawings`, `lines`, `rulers`.
+2. `headers` finds each table's columns: `titles`, `header_columns`, `untitled_columns`.
+   `vocabulary`, `role_assignment` and `inference` decide which of the `roles` each one has.
+3. `tables` turns the lines under a header into cells: `captions`, `columns`, `rows`, `cells`.
+4. `entries` turns cells into each day's values: `reshaping`, `values`, `free_text`, `tokens`,
+   `lengths`, `unexplained_times`, `times`, `dates`, `codes`, `locations`.
+5. `roster` checks and arranges the days: `duties`, `shifts`, `roster_lines`, `rotations`, `dated`.
 """
 
 from dutyline.rosters.parser.errors import RosterParseError

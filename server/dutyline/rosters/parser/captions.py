@@ -5,7 +5,7 @@ import re
 from dutyline.rosters.parser.codes import parse_day_code
 from dutyline.rosters.parser.dates import find_weekdays, parse_day_name
 from dutyline.rosters.parser.lines import Phrase, TextLine
-from dutyline.rosters.parser.roles import Column, Role, has_day_columns
+from dutyline.rosters.parser.roles import Column, Role, has_day_columns, has_line_columns
 from dutyline.rosters.parser.times import TIME_RANGE_PATTERN
 
 MIN_PROSE_WORD_COUNT = 3
@@ -23,7 +23,7 @@ LINE_HEADING_PATTERN = re.compile(
     r"(?:roster\s)?(?:line|week)\s?(?:no\.?|number|#)?:?\s?([a-z]{0,2}\d{1,4}[a-z]?|[a-z])\b",
     re.IGNORECASE,
 )
-DIVIDER_PATTERN = re.compile(r"[-=_+*]{3}[-=_+*\s]*")
+DIVIDER_PATTERN = re.compile(r"(?=.*[-=_+*]{3})[-=_+*\s]+")
 PROSE_WORD = re.compile(r"\b[A-Za-z]{2,}\b")
 
 
@@ -56,7 +56,11 @@ def is_caption(line: TextLine, columns: list[Column]) -> bool:
         return True
     if not others and HEADING_PATTERN.search(first.text):
         return True
-    has_days = has_day_columns(columns) or any(c.role in (Role.DAY, Role.DATE) for c in columns)
+    has_days = (
+        has_day_columns(columns)
+        or has_line_columns(columns)
+        or any(column.role in (Role.DAY, Role.DATE) for column in columns)
+    )
     if not has_days and not any(map(str.isdigit, line.text)) and find_weekdays(line.text):
         return True  # A duty table's heading, such as "Sunday and public holidays".
     is_in_grid_day = any(

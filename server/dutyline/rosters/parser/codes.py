@@ -9,7 +9,7 @@ CODE_PATTERNS = {
     "RDO": r"rdo\d?|rostered(?:day)?off",
     "ADO": r"ado|(?:accrued|additional|allocated)dayoff",
     "OFF": r"off|dayoff|offduty|offday|do|o|x+|r|rd|rest|restday|free|nil|none|nw|notworking|nowork"
-    r"|noduty|noshift|notrostered|bookoff|blank|[bceps]do|dil|toil|dayinlieu|ph|publicholiday",
+    r"|noduty|nwd|ro|wo|noshift|notrostered|bookoff|blank|[bceps]do|dil|toil|dayinlieu|ph|publicholiday",
     "LEAVE": r"al|lsl|lwop|hols?|holidays?|(?:on|annual|longservice|personal)?leave",
     SPARE: r"(?:am|pm|early|late|day)?(?:spare|standby|relief|cover|reserve)"
     r"(?:am|pm|early|late|duty|shift|driver)?|sp|spr|sb|sby|stby|stdby|rel|res"
@@ -23,7 +23,8 @@ PUNCTUATION = re.compile(r"[\s./()*:-]")
 PLACEHOLDER = re.compile(r"[\s.:/*_•·-]*|n/?a|nil|none", re.IGNORECASE)
 # Text that makes the values beside it uncertain.
 DOUBT_PATTERN = re.compile(
-    r"\?|\b(?:tb[acd]|to\sbe\s\w+|cancel\w*|cxl|void|deleted|withdrawn|amended|revised|approx\w*)\b",
+    r"\?|\b(?:tb[acd]|to\sbe\s\w+|cancel\w*|cxl|void|deleted|withdrawn|amended|revised|approx\w*"
+    r"|sick|swapped)\b",
     re.IGNORECASE,
 )
 

@@ -1,7 +1,9 @@
 """Resolves printed dates, which may lack a year, and collects a dated roster's days."""
 
 import re
+from calendar import SATURDAY
 from datetime import date, timedelta
+from itertools import pairwise
 
 from dutyline.rosters.parser.dates import PrintedDate, find_dates
 from dutyline.rosters.parser.entries import DayEntry, RowEntry
@@ -109,6 +111,19 @@ def is_dated(entries: list[RowEntry]) -> bool:
     return dated_count * 2 > len(entries) and shared_count * 2 <= len(labels_by_date)
 
 
+def add_skipped_dates(days: dict[date, DayValues]) -> None:
+    """Add, flagged, the dates in a short gap of a roster that otherwise lists its days off."""
+    if not any(values.day_code in ("RDO", "OFF") for values in days.values()):
+        return
+    listed_weekdays = {day.weekday() for day in days}
+    for day, next_day in pairwise(sorted(days)):
+        gap = [day + timedelta(offset) for offset in range(1, (next_day - day).days)]
+        for skipped in gap if len(gap) < 7 else []:
+            if skipped.weekday() in listed_weekdays or skipped.weekday() < SATURDAY:
+                days[skipped] = DayValues()
+                days[skipped].flag("day", "missing")
+
+
 def collect_dated_days(entries: list[RowEntry], captions: list[str]) -> dict[date, DayValues]:
     days: dict[date, DayValues] = {}
     resolved_days = resolve_days(entries, captions)
@@ -118,6 +133,7 @@ def collect_dated_days(entries: list[RowEntry], captions: list[str]) -> dict[dat
             merge_days(days[resolved], day.values)
         else:
             days[resolved] = day.values
+    add_skipped_dates(days)
     return days
 
 

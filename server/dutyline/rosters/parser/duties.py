@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from dutyline.rosters.parser.dates import find_weekdays
 from dutyline.rosters.parser.entries import RowEntry
-from dutyline.rosters.parser.free_text import is_duration_of
+from dutyline.rosters.parser.lengths import is_duration_of
 from dutyline.rosters.parser.roles import Role
 from dutyline.rosters.parser.shifts import DayValues, resolve_shift
 from dutyline.rosters.parser.values import merge_days

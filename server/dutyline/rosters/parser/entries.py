@@ -1,8 +1,9 @@
 """Flattens tables of any layout into entries: one day's values, with what identifies the day."""
 
 import re
-from dataclasses import dataclass, field, replace
-from itertools import chain, groupby
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from itertools import groupby
 
 from dutyline.rosters.parser.cells import EMPTY_CELL, Cell
 from dutyline.rosters.parser.codes import ROUTE_LABEL
@@ -12,10 +13,12 @@ from dutyline.rosters.parser.dates import (
     find_weekdays,
     parse_day_name,
 )
+from dutyline.rosters.parser.locations import expand_yes_or_no
+from dutyline.rosters.parser.reshaping import reshape_tables
 from dutyline.rosters.parser.roles import VALUE_ROLES, Column, Role
 from dutyline.rosters.parser.shifts import DayValues
 from dutyline.rosters.parser.tables import Row, Table
-from dutyline.rosters.parser.times import TIME_RANGE_PATTERN
+from dutyline.rosters.parser.unexplained_times import flag_unexplained_times
 from dutyline.rosters.parser.values import read_day
 
 LABEL_PREFIX = re.compile(r"^(?:line|week|wk|row|no)\b[\s.:]*(?=\w)|^#|[.*]$", re.IGNORECASE)
@@ -58,88 +61,47 @@ def get_printed_text(cell: Cell) -> str:
     return " ".join((cell.text or cell.struck_text).split())
 
 
-def split_panels(table: Table) -> list[Table]:
-    """Split tables that are printed side by side under a repeating header."""
-    titles = [column.title for column in table.columns]
-    width = titles.index(titles[0], 1) if titles[0] in titles[1:] else 0
-    if (
-        width < 3
-        or table.columns[0].day_number is not None
-        or titles != titles[:width] * (len(titles) // width)
-    ):
-        return [table]
-    return [
-        Table(
-            table.columns[:width],
-            table.document_index,
-            [
-                replace(
-                    row,
-                    cells=row.cells[start : start + width],
-                    captions=[] if start else row.captions,
-                )
-                for row in table.rows
-                if any(map(any, row.cells[start : start + width]))
-            ],
-        )
-        for start in range(0, len(titles), width)
-    ]
+def expand_location(column: Column, cell: Cell) -> Cell:
+    if column.role is not Role.BREAK_LOCATION:
+        return cell
+    return cell._replace(text=expand_yes_or_no(column.title, cell.text))
+
+
+def read_values(pairs: list[tuple[Column, Cell]], has_unlabelled_routes: bool) -> DayValues:
+    cells = [(column.role, expand_location(column, cell)) for column, cell in pairs]
+    values = read_day(cells, has_unlabelled_routes)
+    flag_unexplained_times(values, pairs)
+    return values
 
 
 def read_grid_days(table: Table, row: Row, has_unlabelled_routes: bool) -> list[DayEntry]:
     days = []
-    for _, group in groupby(
-        zip(table.columns, row.cells, strict=True), lambda pair: pair[0].day_number
-    ):
-        pairs: list[tuple[Column, Cell]] = list(group)
+    row_pairs = zip(table.columns, row.cells, strict=True)
+    for _, group in groupby(row_pairs, lambda pair: pair[0].day_number):
+        pairs = list(group)
         if day_name := pairs[0][0].day_name:
-            values = read_day(
-                [(column.role, cell) for column, cell in pairs], has_unlabelled_routes
-            )
-            days.append(DayEntry(*day_name, values))
+            days.append(DayEntry(*day_name, read_values(pairs, has_unlabelled_routes)))
     return days
 
 
-def read_row_days(table: Table, row: Row) -> list[DayEntry]:
-    cells = [(column.role, cell) for column, cell in zip(table.columns, row.cells, strict=True)]
+def read_row_days(table: Table, row: Row, has_unlabelled_routes: bool) -> list[DayEntry]:
+    pairs = list(zip(table.columns, row.cells, strict=True))
     day_cells = [get_cell(table, row, role) for role in (Role.DAY, Role.DATE)]
     day_text, date_text = map(get_printed_text, day_cells)
     names = [parse_day_name(text) or DayName(None, None) for text in (day_text, date_text)]
     date = names[1].date or names[0].date
-    weekdays = [name.weekday for name in names if name.weekday is not None][:1]
-    weekdays = weekdays or find_weekdays(day_text)
-    days = [DayEntry(weekday, date, read_day(cells)) for weekday in weekdays]
-    days = days or [DayEntry(None, date, read_day(cells))]
+    named_weekdays = [name.weekday for name in names if name.weekday is not None]
+    weekdays: Sequence[int | None] = named_weekdays[:1] or find_weekdays(day_text)
+    days = [
+        DayEntry(weekday, date, read_values(pairs, has_unlabelled_routes))
+        for weekday in weekdays or [None]
+    ]
     for day in days:
         if struck_text := " ".join(cell.struck_text for cell in day_cells).strip():
             day.values.flag("day", "struck_through", struck_text)
         if (date_text and not date) or (day_text and day.weekday is None and not date):
             day.values.flag("day", "unreadable", date_text or day_text)
     return days
-
-
-def is_continuation(previous: Row, row: Row, is_grid: bool) -> bool:
-    if len(previous.cells) != len(row.cells):
-        return False
-    if not row.has_key:
-        return row.is_first_on_page or not (is_grid or row.captions)
-    has_range = any(TIME_RANGE_PATTERN.search(cell.text) for cell in previous.cells)
-    return row.is_first_on_page and not previous.has_key and has_range
-
-
-def join_divided_rows(tables: list[Table]) -> None:
-    """Join values that have no key to the row that they belong to, which may be on another page."""
-    previous: Row | None = None
-    for table in tables:
-        rows = []
-        for row in table.rows:
-            if previous and is_continuation(previous, row, table.is_grid):
-                previous.cells = list(map(Cell.append, previous.cells, row.cells))
-                previous.has_key = previous.has_key or row.has_key
-            else:
-                rows.append(row)
-                previous = row
-        table.rows = rows
 
 
 def read_entry(table: Table, row: Row, has_unlabelled_routes: bool) -> RowEntry:
@@ -151,7 +113,7 @@ def read_entry(table: Table, row: Row, has_unlabelled_routes: bool) -> RowEntry:
         week_name = parse_day_name(get_cell(table, row, Role.DATE).text or entry.label)
         entry.week_date = week_name.date if week_name else None
     else:
-        entry.days = read_row_days(table, row)
+        entry.days = read_row_days(table, row, has_unlabelled_routes)
     for day in entry.days if label_cell.struck_text else []:
         day.values.flag("day", "struck_through", label_cell.struck_text)
     return entry
@@ -183,9 +145,8 @@ def get_next_label(label: str) -> str:
 
 
 def read_entries(tables: list[Table]) -> list[RowEntry]:
-    join_divided_rows(tables)
     entries: list[RowEntry] = []
-    for table in chain.from_iterable(map(split_panels, tables)):
+    for table in reshape_tables(tables):
         texts = [
             cell.text
             for row in table.rows

@@ -4,94 +4,24 @@ import re
 from dataclasses import dataclass, field
 from itertools import pairwise
 
-from dutyline.rosters.parser.codes import (
-    DOUBT_PATTERN,
-    ROUTE_LABEL,
-    SPARE,
-    is_placeholder,
-    parse_day_code,
-)
-from dutyline.rosters.parser.shifts import MAX_SHIFT_MINUTES, DayValues, Span
-from dutyline.rosters.parser.times import (
-    ANY_TIME,
-    CLOCK_TIME,
-    COMPACT_TIME,
-    RANGE_SEPARATOR,
-    advance_past,
-    parse_time,
-)
+from dutyline.rosters.parser.codes import DOUBT_PATTERN, SPARE, is_placeholder, parse_day_code
+from dutyline.rosters.parser.lengths import encloses, get_length, is_duration_of, is_plausible_shift
+from dutyline.rosters.parser.shifts import DayValues, Span
+from dutyline.rosters.parser.times import parse_time
+from dutyline.rosters.parser.tokens import TOKEN_PATTERN, split_routes
 
-MIN_UNLABELLED_SHIFT_MINUTES = 150
 MAX_MEAL_MINUTES = 119
-# Paid time differs from the spread by at most the unpaid breaks or a minimum engagement.
-MAX_UNPAID_MINUTES = 6 * 60
-MAX_MAKE_UP_MINUTES = 60
 
-IDENTIFIER = r"[a-z]{0,4}\d{1,5}[a-z]{0,2}(?![\w:]|\.\d|\s?-\s?\d{3})"
-ROUTE_SEPARATOR = r"\s*[,/;&+]\s*"
-NOT_A_RANGE_START = rf"(?![\w:.]|{RANGE_SEPARATOR}\d)"
-# The first alternative that matches at a position wins.
-TOKEN_SOURCES = {
-    "range": rf"(?P<start>{CLOCK_TIME})"
-    rf"(?:{RANGE_SEPARATOR}|\s?/\s?(?={CLOCK_TIME}{NOT_A_RANGE_START}))(?P<end>{CLOCK_TIME})",
-    "compact_range": rf"(?!\d{{3}}\W+\d{{3}}\b)(?P<compact_start>{COMPACT_TIME})(?!\n)"
-    rf"{RANGE_SEPARATOR}(?P<compact_end>{COMPACT_TIME})(?!-\d{{3}})",
-    "routes": rf"(?:{ROUTE_LABEL.pattern}|r:)\s*"
-    rf"(?P<route_list>\w+(?:{ROUTE_SEPARATOR}\w+(?![\w:]|\.\d)| {IDENTIFIER})*)",
-    "duty": rf"(?:(?:duty|shift|run|job|turn|dty)(?:\sno)?[.:\s#]*|#)(?P<duty_number>{IDENTIFIER})",
-    "duration": r"(?:hrs|hours|paid|total|spread|work(?:ed)?)[.:\s]*\d+(?:[:.h]\d+)?(?![\d:.]|\s?-)"
-    r"|\d\d?(?:[:.]\d\d?)?\s?(?:w|h|hrs?|hours)\b|\d\d?h\s?\d\d?m\b|\d+\s?m(?:ins?|inutes)\b"
-    r"|(?<=\()\d\d?[:.]\d\d?(?=\))|\d\d?\.\d(?!\w)",
-    "break_label": r"(?:meal\sbreak|meals?|break|brk|crib|lunch|m/?b|unpaid)(?![a-z])"
-    rf"|[mb](?=:?\s?{ANY_TIME}{RANGE_SEPARATOR}\d)",
-    "labelled_time": r"(?:(?:sign|book|s)[\s/-]?)?(?:on|off|start|finish|fin|end)[.:\s]*"
-    rf"(?P<label_value>{ANY_TIME})(?!{RANGE_SEPARATOR}\d)",
-    "damaged_range": rf"(?P<valid_start>{ANY_TIME})\s?(?:-|to\b)"
-    rf"(?!\s?{ANY_TIME}{RANGE_SEPARATOR}\d) ?(?P<damaged_end>[\w:.?]{{3,}}|$|(?=\n))"
-    r"|(?P<damaged_start>[\w:.?]{3,} ?|)(?:-|to\b) ?"
-    rf"(?P<valid_end>{ANY_TIME})(?!{RANGE_SEPARATOR}\d)",
-    "time": CLOCK_TIME,
-    "list": rf"{IDENTIFIER}(?:\s*,\s*{IDENTIFIER})+|{IDENTIFIER}(?:\s/\s{IDENTIFIER})+",
-    "identifier": rf"{IDENTIFIER}(?:[/-]\w{{1,2}}\b)?",
-    "word": r"(?!/)[^\s,;()\[\]@&+-]+",
-}
-TOKEN_PATTERN = re.compile(
-    "|".join(f"(?P<{name}>{source})" for name, source in TOKEN_SOURCES.items()), re.IGNORECASE
-)
 DAMAGED_TIME = re.compile(r"\d\S*[:.]\w|\w[:.]\S*\d|^(?=.*\d.*\d)[\dOoIl]{4}$")
 PAID_DAY_OFF_HOURS = re.compile(r"0?(?:7[:.](?:36|60)|[08][:.]00)")
+# Any other unknown word could be a driver's surname.
+NOT_A_NAME = re.compile(
+    r"s/l|train(?:ing)?|trn?g?|course|medical|charter|rail|school|yard|office|vacant|swap"
+    r"|[\W\d].*",
+    re.IGNORECASE,
+)
 COMPACT_NUMBER = re.compile(r"\d{4}")
 LOCATION_PREFIX = re.compile(r"(?:at|in)\b\s*", re.IGNORECASE)
-
-
-def split_routes(text: str) -> list[str]:
-    """Split a list of routes. Spaces separate numbered routes, but not the words of a name."""
-    routes: list[str] = []
-    for item in re.split(rf"{ROUTE_SEPARATOR}|\s(?:and|-)\s", ROUTE_LABEL.sub("", text)):
-        names = item.split()
-        are_numbered = all(any(map(str.isdigit, name)) for name in names)
-        routes += names if are_numbered else [" ".join(names)]
-    return routes
-
-
-def get_length(start_text: str, end_text: str) -> int | None:
-    start, end = parse_time(start_text), parse_time(end_text)
-    return None if start is None or end is None else advance_past(end, start) - start
-
-
-def is_plausible_shift(start_text: str, end_text: str) -> bool:
-    length = get_length(start_text, end_text) or 0
-    return MIN_UNLABELLED_SHIFT_MINUTES <= length <= MAX_SHIFT_MINUTES
-
-
-def is_duration_of(text: str, start_text: str, end_text: str) -> bool:
-    """Return whether `text`, as hours and minutes or as decimal hours, could be the paid time."""
-    spread = get_length(start_text, end_text)
-    is_decimal = re.fullmatch(r"\d+\.\d\d", text)
-    minutes = float(text) * 60 if is_decimal else parse_time(text)
-    if spread is None or minutes is None:
-        return False
-    return spread - MAX_UNPAID_MINUTES <= minutes <= spread + MAX_MAKE_UP_MINUTES
 
 
 @dataclass
@@ -126,7 +56,7 @@ class FreeTextReader:
         if doubt and not any(doubt[0] in span.text for span in spans):
             self.values.flag("breaks" if self.has_only_breaks else "day", "unreadable", doubt[0])
         elif self.values.is_blank and not self.has_only_breaks and not is_placeholder(text):
-            self.known_texts += self.unknown_words if len(self.unknown_words) == 1 else []
+            self.known_texts += filter(NOT_A_NAME.fullmatch, self.unknown_words)
             self.values.flag("day", "unreadable", " ".join(self.known_texts))
         return " ".join(dict.fromkeys(self.known_texts))
 
@@ -162,7 +92,7 @@ class FreeTextReader:
             self.read_break_time(text)
         elif kind in ("time", "labelled_time"):
             self.times.append(token["label_value"] or text)
-        elif kind == "identifier":
+        elif kind in ("identifier", "prefixed_identifier"):
             self.identifiers.append(text)
 
     def read_word(self, text: str) -> None:
@@ -205,7 +135,13 @@ class FreeTextReader:
         pieces = [span for span in self.values.spans if not span.is_break]
         if not pieces and not self.times:
             self.find_compact_times()
-        if pieces:
+        if (
+            len(pieces) == 1
+            and len(self.times) == 2
+            and encloses(Span(self.times[0], self.times[1]), pieces[0])
+        ):
+            self.values.spans.insert(0, Span(self.times[0], self.times[1]))
+        elif pieces:
             for time in self.times:
                 if not is_duration_of(time, pieces[0].start, pieces[-1].end):
                     self.values.flag("day", "unreadable", time)
@@ -231,6 +167,8 @@ class FreeTextReader:
             self.times = numbers
         elif len(pairs) == 1 and len(numbers) <= 3:
             self.times = list(pairs[0])
+        elif len(numbers) == 1 and numbers[0].startswith("0") and self.values.day_code == SPARE:
+            self.times = numbers  # A spare's report time.
         for text in self.times:
             self.identifiers.remove(text)
 
@@ -238,6 +176,12 @@ class FreeTextReader:
         times = self.times
         if len(times) % 2 and len(times) > 1 and is_duration_of(times[-1], times[0], times[-2]):
             times = times[:-1]
+        # The last two may be a meal, or the paid hours and the spread.
+        if len(times) == 4 and all(is_duration_of(time, *times[:2]) for time in times[2:]):
+            if encloses(Span(times[0], times[1]), Span(times[2], times[3])):
+                self.values.flag("breaks", "unreadable", " ".join(times[2:]))
+            elif not is_plausible_shift(times[0], times[3]):
+                times = times[:2]
         for index in range(0, len(times), 2):
             self.values.spans.append(Span(times[index], "".join(times[index + 1 : index + 2])))
 

@@ -2,10 +2,11 @@
 
 import re
 from collections.abc import Callable
+from itertools import groupby
 
 from dutyline.rosters.parser.codes import is_placeholder, parse_day_code
-from dutyline.rosters.parser.dates import parse_day_name
-from dutyline.rosters.parser.roles import TIME_ROLES, Column, Role
+from dutyline.rosters.parser.dates import find_weekdays, parse_day_name
+from dutyline.rosters.parser.roles import TIME_ROLES, Column, Role, has_day_columns
 from dutyline.rosters.parser.rows import BodyLine
 from dutyline.rosters.parser.times import (
     CLOCK_TIME_PATTERN,
@@ -15,7 +16,8 @@ from dutyline.rosters.parser.times import (
 )
 
 MIN_MATCH_SHARE = 0.7
-INFERABLE_ROLES = {Role.OTHER, Role.NOTES, Role.LOCATION}
+MAX_BREAK_MINUTES = 7 * 60
+INFERABLE_ROLES = {Role.UNKNOWN, Role.NOTES, Role.LOCATION}
 
 LINE_NUMBER = re.compile(r"[A-Z]?\d{1,3}")
 DUTY_NUMBER = re.compile(r"[A-Z]{0,3}\d{2,5}[A-Z]?")
@@ -46,59 +48,126 @@ def are_routes(texts: list[str]) -> bool:
     return has_list and is_mostly(texts, ROUTE_LIST.fullmatch)
 
 
-def infer_time_roles(columns: list[ColumnTexts]) -> None:
-    """Find the columns of ranges, and the start and finish columns, that have unknown titles."""
+def are_duties(texts: list[str]) -> bool:
+    """Only a duty column mixes numbers with day-off codes."""
+    return is_mostly(texts, DUTY_NUMBER.fullmatch) and any(map(parse_day_code, texts))
+
+
+def are_break_lengths(texts: list[str]) -> bool:
+    """Recognise "0:45" and a broken shift's "3:20", which no meal starts at."""
+    minutes = [time for text in texts if (time := parse_time(text)) is not None]
+    is_short = bool(minutes) and min(minutes) <= 60 and max(minutes) <= MAX_BREAK_MINUTES
+    return is_short and is_mostly(texts, TIME_PATTERN.fullmatch)
+
+
+def is_day_type(text: str) -> bool:
+    return bool(parse_day_name(text) or find_weekdays(text))
+
+
+def infer_range_roles(columns: list[ColumnTexts]) -> None:
+    """Correct the role of each column whose values are, or are not, ranges of times."""
     roles = {column.role for column, _ in columns}
-    missing_roles = [role for role in (Role.START, Role.FINISH) if role not in roles]
-    has_times = bool(roles & TIME_ROLES)
     max_text_count = max(len(texts) for _, texts in columns)
     for column, texts in columns:
         has_ranges = is_mostly(texts, TIME_RANGE_PATTERN.match)
-        if column.role is Role.SHIFT and not missing_roles and not has_ranges:
+        if column.role is Role.SHIFT and {Role.START, Role.FINISH} <= roles and not has_ranges:
             column.role = Role.DURATION
-        elif column.role in (Role.OTHER, Role.DURATION) and has_ranges:
+        elif column.role is Role.BREAK and are_break_lengths(texts):
+            column.role = Role.BREAK_LENGTH
+        elif column.role in (Role.DURATION, Role.NOTES) and has_ranges and not roles & TIME_ROLES:
+            column.role = Role.SHIFT
+        elif column.role in (Role.UNKNOWN, Role.DURATION) and has_ranges:
+            column.has_unexplained_times = True
             is_regular = len(texts) * 3 > max_text_count
             column.role = Role.SHIFT if is_regular else column.role
-        elif column.role is Role.NOTES and has_ranges and not has_times:
-            column.role = Role.SHIFT
+
+
+def demote_place_columns(columns: list[ColumnTexts]) -> None:
+    """Ignore a "From" or "To" column of places, where another column has the times."""
+    for column, texts in columns:
+        is_repeated = sum(other.role is column.role for other, _ in columns) > 1
+        is_text = is_mostly(texts, lambda text: not any(map(str.isdigit, text)))
+        if column.role in (Role.START, Role.FINISH) and is_repeated and is_text:
+            column.role = Role.OTHER
+
+
+def infer_start_and_finish(columns: list[ColumnTexts]) -> None:
+    """Fill a missing start and finish from the columns of times, if exactly that many remain."""
+    roles = {column.role for column, _ in columns}
+    missing_roles = [role for role in (Role.START, Role.FINISH) if role not in roles]
     time_columns = [
         column
         for column, texts in columns
-        if column.role in INFERABLE_ROLES and are_times_of_day(texts)
+        if column.role in INFERABLE_ROLES | {Role.OTHER} and are_times_of_day(texts)
     ]
     if Role.SHIFT not in roles and len(time_columns) == len(missing_roles):
         for column, role in zip(time_columns, missing_roles, strict=True):
-            column.role = role
+            column.role, column.has_unexplained_times = role, True
+    for column in time_columns:
+        column.has_unexplained_times |= column.role is Role.UNKNOWN
+
+
+def assign_first_match(
+    columns: list[ColumnTexts], role: Role, predicate: Callable[[list[str]], bool]
+) -> None:
+    """Give `role`, unless a column has it, to the first column whose values match."""
+    if all(column.role is not role for column, _ in columns):
+        for column, texts in columns:
+            if column.role in INFERABLE_ROLES and predicate(texts):
+                column.role = role
+                return
+
+
+def infer_line_role(columns: list[ColumnTexts]) -> None:
+    first, texts = columns[0]
+    has_line = any(column.role is Role.LINE for column, _ in columns)
+    if not has_line and first.role in INFERABLE_ROLES and is_mostly(texts, LINE_NUMBER.fullmatch):
+        first.role = Role.LINE
+
+
+def infer_plain_roles(columns: list[ColumnTexts]) -> None:
+    demote_place_columns(columns)
+    infer_range_roles(columns)
+    infer_start_and_finish(columns)
+    assign_first_match(columns, Role.DAY, lambda texts: is_mostly(texts, is_day_type))
+    if any(column.role is Role.DAY for column, _ in columns):
+        infer_line_role(columns)
+    assign_first_match(columns, Role.ROUTES, are_routes)
+    assign_first_match(columns, Role.DUTY, are_duties)
+
+
+def infer_sub_column_roles(columns: list[ColumnTexts]) -> None:
+    """Infer the roles once from every day's or group's values, so that they all agree."""
+    groups = [
+        list(group)
+        for _, group in groupby(columns, lambda pair: (pair[0].day_number, pair[0].group))
+    ]
+    if len({len(group) for group in groups}) > 1 or len(groups[0]) == 1:
+        return
+    alike_columns = list(zip(*groups, strict=True))
+    pooled = [
+        (alike[0][0], [text for _, texts in alike for text in texts]) for alike in alike_columns
+    ]
+    infer_range_roles(pooled)
+    infer_start_and_finish(pooled)
+    assign_first_match(pooled, Role.DUTY, are_duties)
+    for (first, _), *others in alike_columns:
+        for column, _ in others:
+            column.role, column.has_unexplained_times = first.role, first.has_unexplained_times
 
 
 def infer_roles(columns: list[Column], lines: list[BodyLine]) -> None:
     column_texts = [
         (column, [line.get_text(index) for line in lines if line.words_by_column[index]])
         for index, column in enumerate(columns)
-        if column.day_number is None
     ]
-
-    def assign_first(
-        role: Role, predicate: Callable[[list[str]], bool], limit: int | None = None
-    ) -> None:
-        if all(column.role is not role for column in columns):
-            for column, texts in column_texts[:limit]:
-                if column.role in INFERABLE_ROLES and predicate(texts):
-                    column.role = role
-                    return
-
-    if len(column_texts) < len(columns):
-        if columns[0].day_number is None:
-            columns[0].role = Role.OTHER if columns[0].role is Role.DUTY else columns[0].role
-            assign_first(Role.LINE, lambda texts: is_mostly(texts, LINE_NUMBER.fullmatch), limit=1)
+    sub_columns = [(column, texts) for column, texts in column_texts if not column.is_shared]
+    if not sub_columns:
+        infer_plain_roles(column_texts)
         return
-    infer_time_roles(column_texts)
-    assign_first(Role.DAY, lambda texts: is_mostly(texts, parse_day_name))
-    if any(column.role is Role.DAY for column in columns):
-        assign_first(Role.LINE, lambda texts: is_mostly(texts, LINE_NUMBER.fullmatch), limit=1)
-    assign_first(Role.ROUTES, are_routes)
-    # Only a duty column mixes numbers with day-off codes.
-    assign_first(
-        Role.DUTY,
-        lambda texts: is_mostly(texts, DUTY_NUMBER.fullmatch) and any(map(parse_day_code, texts)),
-    )
+    infer_sub_column_roles(sub_columns)
+    if columns[0].is_shared and has_day_columns(columns):
+        # A grid's first column labels its lines, even under a title such as "Shift".
+        if columns[0].role in (Role.DUTY, Role.OTHER):
+            columns[0].role = Role.UNKNOWN
+        infer_line_role(column_texts)

@@ -12,6 +12,7 @@ from dutyline.rosters.parser.drawings import read_drawings
 from dutyline.rosters.parser.errors import RosterParseError
 from dutyline.rosters.parser.geometry import Rule
 from dutyline.rosters.parser.lines import TextLine, group_lines
+from dutyline.rosters.parser.rulers import split_at_rulers
 from dutyline.rosters.parser.words import Word, read_words
 
 MAX_PAGE_COUNT = 200
@@ -43,8 +44,10 @@ def read_page(document: pypdfium2.PdfDocument, index: int) -> Page:
         words, quarter_turns = read_words(text_page)
         words = remove_watermarks(words)
         drawings = read_drawings(page.raw, words, quarter_turns)
+    lines = group_lines(words, drawings.vertical_rules)
+    split_at_rulers(lines)
     return Page(
-        group_lines(words, drawings.vertical_rules),
+        lines,
         drawings.horizontal_rules,
         drawings.vertical_rules,
         is_first=index == 0,

@@ -1,5 +1,6 @@
 """Assembles the parse result from the tables."""
 
+from calendar import SATURDAY
 from math import ceil
 from typing import Any
 
@@ -7,6 +8,7 @@ from dutyline.rosters.parser.dated import collect_dated_days, fill_weekdays_from
 from dutyline.rosters.parser.duties import DutyIndex, apply_duty, index_duties, is_duty_entry
 from dutyline.rosters.parser.entries import RowEntry, read_entries
 from dutyline.rosters.parser.errors import RosterParseError
+from dutyline.rosters.parser.locations import find_depot_names
 from dutyline.rosters.parser.result import ParsedRotation, ParsedRow, ParseResult, ReviewReason
 from dutyline.rosters.parser.roster_lines import RosterLine, group_lines
 from dutyline.rosters.parser.rotations import count_lines, find_stated_ranges, split_rotations
@@ -37,6 +39,16 @@ def create_row(values: DayValues, weekday: int, duties: DutyIndex, **key: Any) -
     )
 
 
+def resolve_depot_names(entries: list[RowEntry], depot_names: set[str]) -> None:
+    """Treat a meal at "Riverside", in the Riverside Depot's roster, as one at the depot."""
+    for values in (day.values for entry in entries for day in entry.days):
+        if values.break_location.lower() in depot_names:
+            values.break_location = "Depot"
+        for span in values.spans:
+            if span.location.lower() in depot_names:
+                span.location = "Depot"
+
+
 def flag_rare_blank_days(days: list[DayValues]) -> None:
     blank_days = [values for values in days if values.is_blank]
     if len(blank_days) < MIN_BLANK_DAY_OFF_RATIO * sum(bool(values.day_code) for values in days):
@@ -63,9 +75,12 @@ def flag_misunderstood_layout(rows: list[ParsedRow]) -> None:
             row.needs_review = True
 
 
-def fill_unlisted_days(lines: list[RosterLine], days_per_line: int) -> None:
+def fill_unlisted_days(lines: list[RosterLine], days_per_line: int, first_weekday: int) -> None:
     """Add the days that lines omit: days off if the roster never lists those, else doubts."""
-    listed_indexes = {index for line in lines for index in line.days}
+    # A roster may leave out the weekend altogether, but not another day.
+    expected_indexes = {index for line in lines for index in line.days} | {
+        index for index in range(days_per_line) if (first_weekday + index) % 7 < SATURDAY
+    }
     lists_days_off = any(
         values.is_blank or (values.day_code and not values.spans)
         for line in lines
@@ -74,7 +89,7 @@ def fill_unlisted_days(lines: list[RosterLine], days_per_line: int) -> None:
     for line in lines:
         is_overlong = max(line.days) >= days_per_line
         for index in range(days_per_line):
-            is_omitted = index not in line.days and index in listed_indexes and lists_days_off
+            is_omitted = index not in line.days and index in expected_indexes and lists_days_off
             values = line.days.setdefault(index, DayValues())
             if is_omitted or is_overlong:
                 values.flag("day", "conflicting" if is_overlong else "missing")
@@ -89,7 +104,7 @@ def build_rotating_roster(
         raise RosterParseError("too_large")
     week_counts = sorted(ceil((max(line.days) + 1) / 7) for line in lines)
     days_per_line = min(7 * week_counts[len(week_counts) // 2], MAX_DAYS_PER_LINE)
-    fill_unlisted_days(lines, days_per_line)
+    fill_unlisted_days(lines, days_per_line, first_weekday)
     stated_ranges = find_stated_ranges(captions)
     rotations = split_rotations(lines, stated_ranges)
     return ParseResult(
@@ -126,6 +141,7 @@ def build_dated_roster(
 
 def build_roster(tables: list[Table], captions: list[str]) -> ParseResult:
     all_entries = read_entries(tables)
+    resolve_depot_names(all_entries, find_depot_names(captions))
     has_lines = any(entry.is_grid or entry.label for entry in all_entries)
     duties = index_duties([entry for entry in all_entries if is_duty_entry(entry, has_lines)])
     entries = [entry for entry in all_entries if not is_duty_entry(entry, has_lines)]

@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass, field
 from itertools import groupby, pairwise
 
-from dutyline.rosters.parser.captions import LINE_HEADING_PATTERN
+from dutyline.rosters.parser.captions import HEADING_PATTERN, LINE_HEADING_PATTERN
 from dutyline.rosters.parser.entries import RowEntry, get_next_label
 from dutyline.rosters.parser.roles import Role
 from dutyline.rosters.parser.shifts import DayValues
@@ -84,6 +84,23 @@ def fill_labels(entries: list[RowEntry]) -> None:
         entry.label = entry.label or previous.label
 
 
+def split_at_rotation_headings(entries: list[RowEntry]) -> list[list[RowEntry]]:
+    """Split where the first weekday returns under a new heading, as the labels may repeat."""
+    blocks = [[entries[0]]]
+    for previous, entry in pairwise(entries):
+        restarts_week = (
+            previous.days[0].weekday != entry.days[0].weekday == entries[0].days[0].weekday
+        )
+        has_heading = any(
+            HEADING_PATTERN.search(caption) and caption not in entries[0].row.captions
+            for caption in entry.row.captions
+        )
+        if restarts_week and has_heading:
+            blocks.append([])
+        blocks[-1].append(entry)
+    return blocks
+
+
 def order_by_line(entries: list[RowEntry]) -> list[RowEntry]:
     """Reorder a table that lists every line's Monday, then every line's Tuesday, and so on."""
     same_day_count = sum(
@@ -91,8 +108,12 @@ def order_by_line(entries: list[RowEntry]) -> list[RowEntry]:
     )
     if entries[0].is_grid or same_day_count * 2 < len(entries):
         return entries
-    labels = list(dict.fromkeys(entry.label for entry in entries))
-    return sorted(entries, key=lambda entry: labels.index(entry.label))
+    ordered = []
+    for block in split_at_rotation_headings(entries):
+        labels = dict.fromkeys(entry.label for entry in block)
+        indexes = {label: index for index, label in enumerate(labels)}
+        ordered += sorted(block, key=lambda entry: indexes[entry.label])
+    return ordered
 
 
 def find_first_weekday(entries: list[RowEntry]) -> int:
@@ -123,6 +144,18 @@ def find_continued_line(
     return None
 
 
+def create_skipped_line(previous: RosterLine, entry: RowEntry) -> RosterLine | None:
+    """Return, flagged, the line before `entry` if its text was taken for a note."""
+    label = get_next_label(previous.label)
+    is_printed = any(caption.split()[0] == label for caption in entry.row.captions)
+    if not is_printed or entry.label != get_next_label(label):
+        return None
+    line = RosterLine(label, previous.first_entry, {index: DayValues() for index in previous.days})
+    for values in line.days.values():
+        values.flag("day", "unreadable")
+    return line
+
+
 def group_lines(entries: list[RowEntry]) -> tuple[list[RosterLine], int]:
     """Return the lines in printed order, and their first weekday."""
     fill_weekdays(entries)
@@ -138,6 +171,8 @@ def group_lines(entries: list[RowEntry]) -> tuple[list[RosterLine], int]:
             is_later_week = entry.is_grid and bool(LATER_WEEK_PATTERN.search(week_captions[-1]))
         line = find_continued_line(lines, entry, first_weekday, is_later_week)
         if line is None:
+            if lines and (skipped_line := create_skipped_line(lines[-1], entry)):
+                lines.append(skipped_line)
             line = RosterLine(entry.label, entry)
             lines.append(line)
         line.add_entry(entry, first_weekday)

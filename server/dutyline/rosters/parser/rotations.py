@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass, field
 from itertools import pairwise
 
-from dutyline.rosters.parser.captions import FURNITURE_PATTERN
+from dutyline.rosters.parser.captions import FURNITURE_PATTERN, LINE_HEADING_PATTERN
 from dutyline.rosters.parser.roster_lines import RosterLine
 
 # A larger jump in the numbering, in units of its usual step, starts another rotation.
@@ -49,6 +49,7 @@ def find_heading(captions: list[str], seen_captions: set[str]) -> str | None:
             caption not in seen_captions
             and len(heading.split()) <= MAX_NAME_WORD_COUNT
             and (ROTATION_WORD.search(heading) or ROSTER_WORD.search(heading))
+            and not LINE_HEADING_PATTERN.match(heading)
             and not NOT_A_NAME.search(heading)
             and not FURNITURE_PATTERN.search(heading)
             and not STATED_RANGE.search(heading)

@@ -10,8 +10,9 @@ from typing import Literal, NamedTuple
 from dutyline.rosters.parser.dates import find_weekdays, parse_day_name
 from dutyline.rosters.parser.geometry import Rule
 from dutyline.rosters.parser.lines import TextLine
-from dutyline.rosters.parser.roles import VALUE_ROLES, Column, Role, find_role, has_day_columns
+from dutyline.rosters.parser.roles import VALUE_ROLES, Column, Role, has_day_columns
 from dutyline.rosters.parser.times import TIME_PATTERN
+from dutyline.rosters.parser.vocabulary import find_role
 from dutyline.rosters.parser.words import Word
 
 MAX_KEY_LINE_COUNT = 3

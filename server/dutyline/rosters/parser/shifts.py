@@ -1,10 +1,10 @@
 """Turns a day's printed times into a shift, and records every doubt as a review reason."""
 
-import re
 from dataclasses import dataclass, field
 from typing import NamedTuple
 
 from dutyline.rosters.parser.codes import SPARE
+from dutyline.rosters.parser.locations import is_outside_depot
 from dutyline.rosters.parser.result import ParsedBreak, ReviewField, ReviewProblem, ReviewReason
 from dutyline.rosters.parser.times import (
     MINUTES_PER_DAY,
@@ -17,13 +17,9 @@ from dutyline.rosters.parser.times import (
 )
 
 MIN_SHIFT_MINUTES = 45
+MIN_WORKED_MINUTES = 90
 MAX_SHIFT_MINUTES = 16 * 60
 MAX_SIGN_ON_MINUTES = 30 * 60
-
-DEPOT_PATTERN = re.compile(
-    r"\b(?:depot|dep|dpt|yard|garage|base|home|meal\s?room)\b", re.IGNORECASE
-)
-AWAY_PATTERN = re.compile(r"\b(?:away|outside|out of|off|non)\b", re.IGNORECASE)
 
 
 @dataclass(slots=True)
@@ -76,11 +72,6 @@ class Shift(NamedTuple):
     sign_on: str | None
     sign_off: str | None
     breaks: list[ParsedBreak]
-
-
-def is_outside_depot(location: str) -> bool:
-    is_depot = DEPOT_PATTERN.search(location) and not AWAY_PATTERN.search(location)
-    return bool(location) and not is_depot
 
 
 def read_time(values: DayValues, text: str, review_field: ReviewField) -> int | None:
@@ -137,6 +128,13 @@ def is_short(inner: Interval, outer: Interval) -> bool:
     return inner.end - inner.start < (outer.end - outer.start) / 2
 
 
+def flag_overlong_breaks(values: DayValues, breaks: list[Interval], spread: int) -> None:
+    """Flag a break that leaves almost no work, as when it is really the time on the road."""
+    for start, end, span in breaks:
+        if 0 <= spread - (end - start) < MIN_WORKED_MINUTES:
+            values.flag("breaks", "impossible", span.text)
+
+
 def create_breaks(
     values: DayValues, intervals: list[Interval], sign_on: int, sign_off: int
 ) -> list[ParsedBreak]:
@@ -187,6 +185,7 @@ def resolve_shift(values: DayValues) -> Shift:
         sign_off, breaks = arrange_intervals(values, intervals)
         if not MIN_SHIFT_MINUTES <= sign_off - sign_on <= MAX_SHIFT_MINUTES:
             values.flag("sign_off", "impossible", pieces[-1].end)
+        flag_overlong_breaks(values, breaks, sign_off - sign_on)
     latest_end = (
         2 * MINUTES_PER_DAY
         if sign_on is None or sign_off is None

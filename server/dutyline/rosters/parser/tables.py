@@ -134,7 +134,7 @@ class TableReader:
             not line.words_by_column[0] and first.left > self.columns[0].right
         ):
             return False
-        is_text_column = roles[0] in (Role.NAME, Role.DATE, Role.DAY, Role.OTHER)
+        is_text_column = roles[0] in (Role.NAME, Role.DATE, Role.DAY, Role.OTHER, Role.UNKNOWN)
         is_label = LINE_HEADING_PATTERN.fullmatch(first.text) or first.text.lower() in (
             "line",
             "week",

@@ -6,7 +6,8 @@ MINUTES_PER_DAY = 24 * 60
 # Service-day times continue past midnight, as in 25:10.
 MAX_HOUR = 35
 
-MERIDIEM = r"(?:\s?[ap]\.?m\b\.?|[ap]\b)"
+# Scheduling systems print "x" for the morning after midnight. "X" ends a route's number.
+MERIDIEM = r"(?:\s?[ap]\.?m\b\.?|[ap]\b|(?-i:x)\b)"
 NEXT_DAY_MARK = r"(?:L\b|\s?\(\+1\)|\s?\+1\b|\+)"
 SUFFIX = rf"{MERIDIEM}?(?:\s?hrs\b|h\b)?{NEXT_DAY_MARK}?[*#^†]?(?![\w:]|\.\d)"
 # Pattern sources for other modules to compose. A compact time looks like a duty number.
@@ -16,7 +17,7 @@ CLOCK_TIME = (
 )
 COMPACT_TIME = rf"(?:\d{{3,4}}{SUFFIX})"
 ANY_TIME = rf"(?:{CLOCK_TIME}|{COMPACT_TIME})"
-RANGE_SEPARATOR = r"\s*(?:-+>?|~|to|till|until)\s*"
+RANGE_SEPARATOR = r"\s*(?:-+>?|>|~|to|till|until)\s*"
 
 TIME_PARTS = re.compile(
     rf"(?P<hour>\d{{1,2}}?)(?:[:.h]?(?P<minute>\d\d)(?::\d\d)?)?(?P<meridiem>{MERIDIEM})?"
@@ -42,7 +43,7 @@ def parse_time(text: str) -> int | None:
         if hour > (23 if is_pm else 12):
             return None
         hour = hour % 12 + 12 * is_pm
-    if match["next_day"] and hour < 24:
+    if (match["next_day"] or match["meridiem"] == "x") and hour < 24:
         hour += 24
     return hour * 60 + minute
 

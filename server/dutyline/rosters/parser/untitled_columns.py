@@ -1,4 +1,4 @@
-"""Adds the leading columns that have no title: line labels, drivers' names and value labels."""
+"""Adds the leading columns that have no title: line labels, days, names and value labels."""
 
 from operator import attrgetter
 
@@ -9,17 +9,22 @@ from dutyline.rosters.parser.dates import parse_day_name
 from dutyline.rosters.parser.geometry import merge_intervals
 from dutyline.rosters.parser.inference import is_mostly
 from dutyline.rosters.parser.lines import TextLine
-from dutyline.rosters.parser.roles import Column, Role, is_header_phrase
+from dutyline.rosters.parser.roles import Column, Role, has_line_columns
 from dutyline.rosters.parser.times import CLOCK_TIME_PATTERN, TIME_RANGE_PATTERN
+from dutyline.rosters.parser.vocabulary import is_header_phrase
 
 
-def find_untitled_role(column: Column, lines: list[TextLine]) -> Role | None:
+def find_untitled_role(
+    column: Column, lines: list[TextLine], has_lines_across: bool
+) -> Role | None:
     texts = [
         phrase.text
         for line in lines
         for phrase in line.phrases
         if phrase.overlaps_horizontally(column)
     ]
+    if has_lines_across:
+        return Role.DAY if is_mostly(texts, parse_day_name) else None
     # The first day's own values may be aligned differently from its title.
     has_times = any(
         TIME_RANGE_PATTERN.search(text) or CLOCK_TIME_PATTERN.search(text) for text in texts
@@ -35,8 +40,7 @@ def find_untitled_role(column: Column, lines: list[TextLine]) -> Role | None:
 def add_untitled_columns(columns: list[Column], lines: list[TextLine]) -> list[Column]:
     """Add a column for each stack of text that lies before the first day and under no title."""
     first_day = next(
-        (column for column in columns if column.day_number is not None or column.role is Role.DAY),
-        None,
+        (column for column in columns if not column.is_shared or column.role is Role.DAY), None
     )
     if first_day is None:
         return columns
@@ -49,7 +53,7 @@ def add_untitled_columns(columns: list[Column], lines: list[TextLine]) -> list[C
         return columns
     added: list[Column] = []
     for stack in leading_stacks:
-        role = find_untitled_role(stack, lines)
+        role = find_untitled_role(stack, lines, has_line_columns(columns))
         if role is None or any(map(stack.overlaps_horizontally, columns)):
             continue
         is_new_role = all(column.role is not role for column in columns + added)

@@ -1,21 +1,27 @@
 """Reads one day's values from its cells: a table's row, or a grid's columns for that day."""
 
 import re
-from itertools import groupby, zip_longest
+from itertools import groupby, pairwise, zip_longest
 
 from dutyline.rosters.parser.cells import Cell
 from dutyline.rosters.parser.codes import DOUBT_PATTERN, SPARE, is_placeholder, parse_day_code
-from dutyline.rosters.parser.free_text import FreeTextReader, split_routes
+from dutyline.rosters.parser.free_text import FreeTextReader
+from dutyline.rosters.parser.lengths import get_length
 from dutyline.rosters.parser.result import ReviewField
 from dutyline.rosters.parser.roles import VALUE_ROLES, Role
 from dutyline.rosters.parser.shifts import DayValues, Span
 from dutyline.rosters.parser.times import (
+    ANY_TIME,
     CLOCK_TIME_PATTERN,
     TIME_PATTERN,
     TIME_RANGE_PATTERN,
     format_time,
     parse_time,
 )
+from dutyline.rosters.parser.tokens import split_routes
+
+# Sign-on precedes the start of driving, and sign-off follows its end, by at most this.
+MAX_NEIGHBOUR_MINUTES = 60
 
 REVIEW_FIELDS: dict[Role, ReviewField] = {
     Role.START: "sign_on",
@@ -28,6 +34,10 @@ REVIEW_FIELDS: dict[Role, ReviewField] = {
 # What may stand beside a time in its cell: a separator or the name of a location.
 TIME_NEIGHBOUR_PATTERN = re.compile(r"(?:[\s,/&()@-]|[A-Za-z]{2,}\b\.?)*")
 DUTY_LABEL_PATTERN = re.compile(r"^(?:duty|shift|run)\s+(?=\w*\d)|^#", re.IGNORECASE)
+NOTED_TIME = re.compile(
+    rf"\b(?:start|finish|report|(?:sign|book)s?.?o(?:n|ff))\w*(?:\s(?:at|now|is))?\W+{ANY_TIME}",
+    re.IGNORECASE,
+)
 ZERO_TIME_PATTERN = re.compile(r"0?0[:.]?00(?::00)?")
 LENGTH_PATTERN = re.compile(r"(?:(\d)[:.])?(\d{1,3})(?:\s?m\w*)?")
 
@@ -66,7 +76,16 @@ def pair_columns(texts: list[tuple[Role, str]], start_role: Role, finish_role: R
     ]
 
 
+def flag_distant_neighbours(values: DayValues, texts: list[tuple[Role, str]]) -> None:
+    """Flag two starts or two finishes in a row that are too far apart to be one event."""
+    time_texts = [(role, text) for role, text in texts if role in (Role.START, Role.FINISH)]
+    for (role, text), (next_role, next_text) in pairwise(time_texts):
+        if role is next_role and (get_length(text, next_text) or 0) > MAX_NEIGHBOUR_MINUTES:
+            values.flag(REVIEW_FIELDS[role], "conflicting", f"{text} {next_text}")
+
+
 def read_time_columns(values: DayValues, texts: list[tuple[Role, str]]) -> None:
+    flag_distant_neighbours(values, texts)
     pieces = pair_columns(texts, Role.START, Role.FINISH)
     # A straight shift in a table of two pieces may use the first start and the last finish.
     if len(pieces) == 2 and not pieces[0].end and not pieces[1].start:
@@ -108,15 +127,29 @@ def get_effective_role(role: Role, text: str) -> Role:
     return Role.SHIFT if has_range else role
 
 
+def find_doubt(note: str) -> re.Match[str] | None:
+    """Return the part of a note that puts a shift in doubt or gives it other times."""
+    return DOUBT_PATTERN.search(note) or NOTED_TIME.search(note)
+
+
+def apply_break_locations(values: DayValues, texts: list[tuple[Role, str]]) -> None:
+    """Give each of several meals the location in its own column."""
+    locations = [text for role, text in texts if role is Role.BREAK_LOCATION and text]
+    meals = [span for span in values.spans if span.is_break]
+    if len(locations) == len(meals):
+        for meal, location in zip(meals, locations, strict=True):
+            meal.location = meal.location or location
+
+
 def read_day(cells: list[RoleCell], has_unlabelled_routes: bool = False) -> DayValues:
     """Read the value columns. The others, which may name drivers, never reach the result."""
     values = DayValues()
-    if len(cells) == 1 and not cells[0][1].struck_text:
-        values.cell_text = " ".join(cells[0][1].text.split())
+    value_cells = [(role, cell) for role, cell in cells if role in VALUE_ROLES]
+    if [role for role, _ in value_cells] == [Role.SHIFT] and not value_cells[0][1].struck_text:
+        values.cell_text = " ".join(value_cells[0][1].text.split())
     texts = [
         (get_effective_role(role, cell.text), "" if is_placeholder(cell.text) else cell.text)
-        for role, cell in cells
-        if role in VALUE_ROLES
+        for role, cell in value_cells
     ]
     if code := find_day_code(texts):
         values.day_code = code
@@ -132,16 +165,17 @@ def read_day(cells: list[RoleCell], has_unlabelled_routes: bool = False) -> DayV
         for role, text in texts:
             if role is Role.BREAK_LENGTH:
                 apply_break_length(values, text)
+        apply_break_locations(values, texts)
     for role, cell in cells:
         if role in VALUE_ROLES and cell.struck_text:
             values.flag(REVIEW_FIELDS.get(role, "day"), "struck_through", cell.struck_text)
             source_texts.append(cell.struck_text)
-        elif role is Role.NOTES and (doubt := DOUBT_PATTERN.search(cell.text)):
+        elif role is Role.NOTES and (doubt := find_doubt(cell.text)):
             values.flag("day", "unreadable", doubt[0])
     values.source_text = " ".join(" ".join(source_texts).split())
     if values.is_blank and values.source_text:
         values.flag("sign_on", "missing")
-    elif values.is_blank and any(cell.text for role, cell in cells if role in VALUE_ROLES):
+    elif values.is_blank and any(cell.text for _, cell in value_cells):
         values.day_code = "OFF"  # The day has only dashes.
     return values
 
