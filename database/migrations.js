@@ -15,6 +15,9 @@ export const MIGRATIONS = [
   );
   CREATE INDEX records_by_sort_key ON records (record_type, sort_key, id);
   CREATE INDEX records_by_parent ON records (record_type, parent_id, sort_key, id);
+  -- Holds each pattern without its lines, which are most of its size.
+  CREATE INDEX pattern_summaries ON records (json_remove(data, '$.lines'))
+    WHERE record_type = 'roster_pattern' AND data IS NOT NULL;
 
   CREATE TABLE outbox (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,

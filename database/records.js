@@ -34,6 +34,15 @@ export async function selectRecords(connection, recordType, filters = {}) {
   return rows.map((row) => ({ ...JSON.parse(row.data), sync: row.sync }));
 }
 
+/** Lists every roster pattern without its `lines`. The index answers it without reading a row. */
+export async function selectPatternSummaries(connection) {
+  const rows = await connection.getAllAsync(
+    `SELECT json_remove(data, '$.lines') AS summary FROM records INDEXED BY pattern_summaries
+     WHERE record_type = 'roster_pattern' AND data IS NOT NULL`,
+  );
+  return rows.map((row) => JSON.parse(row.summary));
+}
+
 const parseServerState = (row) => ({
   record_type: row.record_type,
   record_id: row.id,

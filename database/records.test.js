@@ -1,5 +1,10 @@
 import { migrateDatabase } from './migrations';
-import { replaceRecordRows, selectRecords, selectUnseenChanges } from './records';
+import {
+  replaceRecordRows,
+  selectPatternSummaries,
+  selectRecords,
+  selectUnseenChanges,
+} from './records';
 import { createSqlite } from '../test/sqlite';
 
 let connection;
@@ -38,6 +43,23 @@ describe('selectRecords', () => {
 
     expect(await selectRecords({ getAllAsync }, 'shift', filters)).toEqual([]);
     expect(getAllAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe('selectPatternSummaries', () => {
+  it('lists the live patterns without their lines', async () => {
+    const row = {
+      record_type: 'roster_pattern',
+      server_data: null,
+      server_version: 1,
+      sync: 'local',
+    };
+    await replaceRecordRows(connection, [
+      { ...row, id: 'live', data: { id: 'live', lines: [{ line_no: 1 }] } },
+      { ...row, id: 'deleted', data: null },
+    ]);
+
+    expect(await selectPatternSummaries(connection)).toEqual([{ id: 'live' }]);
   });
 });
 

@@ -5,8 +5,9 @@ import memoize from 'lodash/memoize';
 import { HOLIDAY_TOPICS, loadHolidayLookup } from './holidays.service';
 import { useLocalQuery } from './localQuery';
 import { memoizeUntilChange } from './storeCache';
+import { selectPatternSummaries } from '../database/records';
 import { listDates } from '../domain/calendar';
-import { generateRosterDay } from '../domain/roster';
+import { findPattern, generateRosterDay } from '../domain/roster';
 import { buildSchedule } from '../domain/schedule';
 import { PERIOD_UNITS } from '../domain/schedulePeriod';
 
@@ -20,21 +21,37 @@ export const SCHEDULE_TOPICS = [
   ...HOLIDAY_TOPICS,
 ];
 
-/** Patterns are large and rarely change, so they are parsed once per change, not once per week. */
+/** Patterns are large and rarely change, so they are parsed once per change. */
 export const loadPatterns = memoizeUntilChange(['roster_pattern'], (store) =>
   store.list('roster_pattern'),
 );
 
 const loadRateTables = memoizeUntilChange(['rate_table'], (store) => store.list('rate_table'));
 
-/**
- * Resolves with `getRosterDay(date, userId)`, memoised by date because deriving shift ids is slow.
- * A store belongs to one user.
- */
-const loadRosterLookup = memoizeUntilChange(['roster_pattern'], async (store) => {
-  const patterns = await loadPatterns(store);
-  return memoize((date, userId) => generateRosterDay({ userId, patterns, date }));
-});
+const getPatternLoader = memoize((id) =>
+  memoizeUntilChange(['roster_pattern'], (store) => store.get('roster_pattern', id)),
+);
+
+const loadRosterCache = memoizeUntilChange(['roster_pattern'], async (store) => ({
+  summaries: await store.read(selectPatternSummaries),
+  rosterByDate: new Map(),
+}));
+
+/** Reads only the patterns that decide a date of `range`, and generates each date once. */
+async function loadRosterDays({ store, userId }, range) {
+  const { summaries, rosterByDate } = await loadRosterCache(store);
+  const dates = listDates(range);
+  for (const date of dates) {
+    if (rosterByDate.has(date)) continue;
+    const summary = findPattern(summaries, date);
+    const pattern = summary && (await getPatternLoader(summary.id)(store));
+    rosterByDate.set(
+      date,
+      pattern ? generateRosterDay({ userId, patterns: [pattern], date }) : null,
+    );
+  }
+  return dates.map((date) => ({ date, roster: rosterByDate.get(date) }));
+}
 
 /** Lists the stored shifts in `range`, and those of `rosterDays` that were moved out of it. */
 async function loadStoredShifts(store, range, rosterDays) {
@@ -46,9 +63,8 @@ async function loadStoredShifts(store, range, rosterDays) {
 
 /** @returns {Promise<import('../domain/schedule').ScheduleDay[]>} One day per date of `range`. */
 export async function loadSchedule(account, range) {
-  const { store, userId } = account;
-  const getRosterDay = await loadRosterLookup(store);
-  const rosterDays = listDates(range).map((date) => ({ date, roster: getRosterDay(date, userId) }));
+  const { store } = account;
+  const rosterDays = await loadRosterDays(account, range);
   const storedShifts = await loadStoredShifts(store, range, rosterDays);
   const parentIds = storedShifts.map((shift) => shift.id);
   return buildSchedule({
