@@ -51,6 +51,7 @@ export function FeedbackProvider({ children }) {
           onDismiss={() => setToast((current) => (current === toast ? null : current))}
           action={toast.actionLabel && { label: toast.actionLabel, onPress: toast.onAction }}
           wrapperStyle={styles.toast}
+          style={styles.toastBox}
         >
           {toast.message}
         </Snackbar>
@@ -93,4 +94,5 @@ const styles = StyleSheet.create({
   dialog: { borderRadius: radius.dialog, backgroundColor: colors.card },
   dialogContent: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   toast: { bottom: TOAST_BOTTOM_OFFSET },
+  toastBox: { marginHorizontal: spacing.lg, borderRadius: radius.control },
 });
