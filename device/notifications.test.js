@@ -18,7 +18,10 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
   getNotificationChannelAsync: jest.fn(async () => null),
   setNotificationChannelAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
 }));
 
@@ -96,4 +99,21 @@ it('opens the exact alarm setting of this app', async () => {
   expect(IntentLauncher.startActivityAsync).toHaveBeenCalledWith('exact-alarm-settings', {
     data: 'package:au.dutyline.app',
   });
+});
+
+it('creates its channel before it asks for permission', async () => {
+  const calls = [];
+  Notifications.setNotificationChannelAsync.mockImplementationOnce(() => calls.push('channel'));
+  Notifications.requestPermissionsAsync.mockImplementationOnce(() => calls.push('permission'));
+
+  await notifications.requestPermission();
+
+  expect(calls).toEqual(['channel', 'permission']);
+});
+
+it('removes both pending and presented notifications', async () => {
+  await notifications.cancelAll();
+
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });

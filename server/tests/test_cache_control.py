@@ -1,0 +1,4 @@
+async def test_response_forbids_caching(client):
+    response = await client.get("/health")
+
+    assert response.headers["Cache-Control"] == "no-store"
