@@ -1,6 +1,7 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput } from 'react-native';
 
+import { ScrollContext } from '../context/ScrollContext';
 import { spacing } from '../styles/theme';
 
 /**
@@ -11,6 +12,7 @@ export function InputScrollView(props) {
   const scrollViewRef = useRef(null);
   const viewportHeight = useRef(0);
   const scrollOffset = useRef(0);
+  const isRevealing = useRef(false);
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
@@ -25,14 +27,29 @@ export function InputScrollView(props) {
     return () => subscription.remove();
   }, []);
 
+  // Every invalid field of a form calls this in one commit, from the top down. The first call wins.
+  const revealView = useCallback((view) => {
+    if (isRevealing.current) return;
+    isRevealing.current = true;
+    queueMicrotask(() => (isRevealing.current = false));
+    const scrollView = scrollViewRef.current;
+    view.measureLayout(scrollView.getInnerViewRef(), (_left, top, _width, height) => {
+      const viewportBottom = scrollOffset.current + viewportHeight.current;
+      const isVisible = top >= scrollOffset.current && top + height <= viewportBottom;
+      if (!isVisible) scrollView.scrollTo({ y: Math.max(top - spacing.xl, 0) });
+    });
+  }, []);
+
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => (viewportHeight.current = nativeEvent.layout.height)}
-      onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
-      scrollEventThrottle={16}
-      {...props}
-    />
+    <ScrollContext.Provider value={revealView}>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => (viewportHeight.current = nativeEvent.layout.height)}
+        onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
+        {...props}
+      />
+    </ScrollContext.Provider>
   );
 }

@@ -1,13 +1,31 @@
+import { FormikContext } from 'formik';
+import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useRevealView } from '../../context/ScrollContext';
 import { colors, radius, spacing } from '../../styles/theme';
 import { AppText } from '../AppText';
 import { Column } from '../Stack';
 
+/** Returns a ref whose view scrolls into sight when a submit ends with `error` set. */
+function useRevealAfterSubmit(error) {
+  const viewRef = useRef(null);
+  const revealView = useRevealView();
+  const { submitCount = 0, isSubmitting } = useContext(FormikContext) ?? {};
+  const handleSubmitEnd = useEffectEvent(() => {
+    if (error) revealView(viewRef.current);
+  });
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitting) handleSubmitEnd();
+  }, [submitCount, isSubmitting]);
+  return viewRef;
+}
+
 /** Puts a field's error, or else its hint, below it. */
 export function FieldFrame({ error, hint, style, children }) {
+  const viewRef = useRevealAfterSubmit(error);
   return (
-    <Column gap="xs" style={style}>
+    <Column ref={viewRef} gap="xs" style={style}>
       {children}
       {error ? (
         <AppText variant="secondary" color="error" role="alert">
