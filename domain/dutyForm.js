@@ -7,6 +7,7 @@ import { parseRoutes, parseTime } from './input';
 
 export const MAX_SHIFT_MINUTES = 16 * 60;
 export const MAX_BREAK_COUNT = 8;
+const NOON_MINUTES = 12 * 60;
 const MAX_ROUTE_COUNT = 30;
 const MAX_LABEL_LENGTH = 40;
 
@@ -49,16 +50,28 @@ export function parseDutyForm(values) {
   };
 }
 
+/** A 12-hour sign-off, such as `1.30` after a 05:30 sign-on, reads as 01:30 on the next day. */
+function describeLongShift(signOff) {
+  const message = 'A shift can’t be longer than 16 hours';
+  const afternoonSignOff = signOff - NOON_MINUTES;
+  const isNextMorning = signOff >= MINUTES_PER_DAY && afternoonSignOff < MINUTES_PER_DAY;
+  return isNextMorning ? `${message}. For pm, enter ${formatClockTime(afternoonSignOff)}` : message;
+}
+
 /** Returns the first rule that `duty` breaks as `{ path, message }`, or null. */
 export function findDutyError({ sign_on_minutes: signOn, sign_off_minutes: signOff, breaks }) {
   if (signOff <= signOn) return { path: 'sign_off', message: 'Sign-off must be after sign-on' };
   if (signOff - signOn > MAX_SHIFT_MINUTES) {
-    return { path: 'sign_off', message: 'A shift can’t be longer than 16 hours' };
+    return { path: 'sign_off', message: describeLongShift(signOff) };
   }
   for (const [index, { start_minutes: start, end_minutes: end }] of breaks.entries()) {
     const path = `breaks[${index}].end`;
-    if (start < signOn || start > signOff || end > signOff) {
-      return { path, message: 'Breaks must fall inside the shift' };
+    const isStartOutside = start < signOn || start > signOff;
+    if (isStartOutside || end > signOff) {
+      return {
+        path: isStartOutside ? `breaks[${index}].start` : path,
+        message: 'Breaks must fall inside the shift',
+      };
     }
     if (end <= start) return { path, message: 'A break must end after it starts' };
     const overlapsBreak = (other) => other.start_minutes < end && start < other.end_minutes;

@@ -34,6 +34,7 @@ it.each([
   ['Enter a time like 05:30', buildForm('5:75', '14:00')],
   ['Sign-off must be after sign-on', buildForm('06:00', '06:00')],
   ['A shift can’t be longer than 16 hours', buildForm('06:00', '22:01')],
+  ['A shift can’t be longer than 16 hours. For pm, enter 13:30', buildForm('5.30', '1.30')],
   ['Breaks must fall inside the shift', buildForm('06:00', '14:00', ['13:30', '14:01'])],
   ['Breaks must fall inside the shift', buildForm('06:00', '14:00', ['05:59', '06:30'])],
   ['A break must end after it starts', buildForm('06:00', '14:00', ['10:00', '09:30'])],
@@ -41,6 +42,12 @@ it.each([
   ['That’s too long for a list of routes', { ...buildForm('6', '14'), routes: '1'.repeat(41) }],
 ])('reports “%s”', async (message, form) => {
   expect(await listErrors(form)).toEqual([message]);
+});
+
+it('reports a break that starts outside the shift on its start field', async () => {
+  const form = buildForm('06:00', '14:00', ['05:30', '06:30']);
+
+  await expect(dutyFormSchema.validate(form)).rejects.toMatchObject({ path: 'breaks[0].start' });
 });
 
 it('puts a sign-off that is earlier on the clock on the next day', () => {

@@ -21,6 +21,7 @@ export function TextBox({
 }) {
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
+  const isPrefixVisible = Boolean(prefix) && !props.value?.trimStart().startsWith(prefix);
   return (
     <FieldFrame error={error} hint={hint} style={style}>
       <Pressable
@@ -33,7 +34,7 @@ export function TextBox({
           {label}
         </AppText>
         <Row gap="xs">
-          {prefix && <AppText color="secondary">{prefix}</AppText>}
+          {isPrefixVisible && <AppText color="secondary">{prefix}</AppText>}
           <TextInput
             ref={inputRef}
             aria-label={label}
