@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 const SETTLE_TIME_MS = 400;
 const LARGE_FONT_SCALE = 1.5;
 
@@ -9,7 +11,9 @@ const SIZES = {
 
 /** Scales text as a phone's font size setting does. The tab bar opts out of that setting. */
 function scaleText(scale) {
-  const elements = [...document.querySelectorAll('[dir="auto"], input, textarea')].filter(
+  const elements = [
+    ...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea'),
+  ].filter(
     (element) => !element.closest('a[role="tab"]') && !/ionicons/i.test(element.style.fontFamily),
   );
   const computedSizes = elements.map((element) => {
@@ -29,6 +33,9 @@ function scaleText(scale) {
 /** Saves `screenshots/<size>/<name>.png` for each phone size, and for large text. */
 export async function captureScreen(page, name) {
   const save = (directory) => page.screenshot({ path: `screenshots/${directory}/${name}.png` });
+  await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(
+    0,
+  );
   for (const size of ['small', 'large', 'standard']) {
     await page.setViewportSize(SIZES[size]);
     await page.waitForTimeout(SETTLE_TIME_MS);
