@@ -6,7 +6,7 @@ export function NoAdminBanner({ subject }) {
   const { data: depot } = useDepot();
   if (depot === undefined || depot?.has_admin) return null;
   const message = depot
-    ? `Your depot has no admin yet, so nobody will see ${subject} for now. An admin who joins later will. To get one, your supervisor signs in to Dutyline and asks whoever runs your Dutyline server for admin access.`
+    ? `Your depot has no admin yet, so nobody will see ${subject} for now. A later admin will. Your supervisor can sign in and ask for admin access.`
     : `You aren’t in a depot, so nobody will see ${subject}. Choose your depot in Settings.`;
   return <Banner color="warning" icon="people-outline" message={message} />;
 }

@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   tabHeader: { paddingLeft: spacing.lg },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
   badge: { position: 'absolute', top: spacing.xs, right: 0, pointerEvents: 'none' },
 });

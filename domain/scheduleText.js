@@ -39,7 +39,7 @@ export const doesCrossMidnight = (shift) =>
 export function describeNightSignOn(shift) {
   if (!doesSignOnNextDay(shift) && formatTime(shift.sign_on) >= SMALL_HOURS_END) return null;
   const date = getDatePart(shift.sign_on);
-  return `After midnight: ${formatWeekday(addDays(date, -1))} night into ${formatDate(date)}`;
+  return `After midnight: ${formatWeekday(addDays(date, -1))} night into ${formatWeekday(date)}`;
 }
 
 export const describeDutyNumber = (shift) => shift.duty_number && `Duty ${shift.duty_number}`;

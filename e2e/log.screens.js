@@ -104,8 +104,8 @@ test('a driver’s checks and incidents', async ({ createDriver, openPhone }) =>
   await fillIncident(page, { type: 'Passenger', photoCount: 6 });
   await captureScreen(page, 'log-incident-form');
   await pressButton(page, 'Save incident');
-  await getVisibleText(page, 'Incident saved.').waitFor();
-  await getVisibleText(page, 'Incident saved.').waitFor({ state: 'hidden' });
+  await getVisibleText(page, 'Incident saved').waitFor();
+  await getVisibleText(page, 'Incident saved').waitFor({ state: 'hidden' });
   await captureScreen(page, 'log-incidents-offline');
   await pressButton(page, 'Continue');
   await captureScreen(page, 'log-check-form-restored');

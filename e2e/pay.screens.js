@@ -49,10 +49,10 @@ test('pay summary', async ({ createDriver, openPhone }) => {
   await pressButton(page, /^Financial year/);
   await captureScreen(page, 'pay-financial-year');
   await pressButton(page, 'Close');
-  await getButton(page, /^Pay cycle/).scrollIntoViewIfNeeded();
+  await getButton(page, /^Pay period/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'pay-shifts');
 
-  await pressButton(page, /^Pay cycle/);
+  await pressButton(page, /^Pay period/);
   await page.getByRole('radio', { name: 'Fortnightly' }).click();
   await pickDate(page, 'First day of a pay period', '2027-01-17');
   await captureScreen(page, 'pay-period-settings');

@@ -19,7 +19,7 @@ test('a fortnightly payslip entered offline names a possible cause and syncs', a
   await expect(getVisibleText(page, '$750.00 earned since 1 July')).toBeVisible();
   await page.context().setOffline(true);
 
-  await pressButton(page, /^Pay cycle/);
+  await pressButton(page, /^Pay period/);
   await page.getByRole('radio', { name: 'Fortnightly' }).click();
   await pickDate(page, 'First day of a pay period', '2026-01-21');
   await pressButton(page, 'Save pay period');

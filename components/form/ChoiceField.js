@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../styles/theme';
 import { AppText } from '../AppText';
 import { ChoiceChip } from '../ChoiceChip';
 import { Row } from '../Stack';
@@ -21,9 +24,14 @@ export function ChoiceField({ name, label, options, hint }) {
             label={option.label}
             isSelected={option.value === value}
             onPress={() => setValue(option.value)}
+            style={styles.chip}
           />
         ))}
       </Row>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

@@ -41,7 +41,12 @@ export function InboxCard({ entry, today, onPress }) {
             </AppText>
           </Row>
           <Row justify="space-between">
-            <AppText variant="secondary" color={isUnread ? 'text' : 'secondary'} numberOfLines={2}>
+            <AppText
+              variant="secondary"
+              color={isUnread ? 'text' : 'secondary'}
+              numberOfLines={2}
+              style={styles.preview}
+            >
               {preview}
             </AppText>
             {isUnread && (
@@ -60,6 +65,7 @@ export function InboxCard({ entry, today, onPress }) {
 
 const styles = StyleSheet.create({
   time: { flexShrink: 0 },
+  preview: { flex: 1, minWidth: 0 },
   unreadBadge: {
     minWidth: spacing.xl,
     paddingHorizontal: spacing.sm,

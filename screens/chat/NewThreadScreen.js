@@ -44,6 +44,7 @@ export function NewThreadScreen({ navigation }) {
         header={
           <TextBox
             label="Name or employee ID"
+            placeholder="Search"
             value={text}
             onChangeText={setText}
             maxLength={MAX_SEARCH_LENGTH}

@@ -38,7 +38,7 @@ export function CheckFormScreen({ route }) {
     const { location_failure: failure } = await submitCheck(account, values);
     return failure
       ? `Check saved with no location. ${LOCATION_FAILURE_LABELS[failure]}.`
-      : 'Check saved.';
+      : 'Check saved';
   }
 
   return (

@@ -109,7 +109,7 @@ describe('submitting', () => {
       fireEvent.press(button);
     });
 
-    await screen.findByText('Check saved.');
+    await screen.findByText('Check saved');
     expect(await store.list('bus_check')).toHaveLength(1);
   });
 

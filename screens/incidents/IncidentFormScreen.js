@@ -32,7 +32,7 @@ export function IncidentFormScreen({ route }) {
 
   async function handleSubmit(values) {
     await submitIncident(account, values, params.refusedIncidentId);
-    return 'Incident saved.';
+    return 'Incident saved';
   }
 
   return (

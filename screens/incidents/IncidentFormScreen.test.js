@@ -26,7 +26,7 @@ const pressSave = () => fireEventAsync.press(screen.getByRole('button', { name: 
 
 async function saveForm(store) {
   await pressSave();
-  await screen.findByText('Incident saved.');
+  await screen.findByText('Incident saved');
   return store.list('incident');
 }
 

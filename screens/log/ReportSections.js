@@ -1,9 +1,12 @@
+import { useWindowDimensions } from 'react-native';
+
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
+import { spacing } from '../../styles/theme';
 
-const DETAIL_THUMBNAIL_SIZE = 104;
+const PHOTO_COLUMN_COUNT = 3;
 
 export function TextSection({ title, text }) {
   if (!text) return null;
@@ -17,10 +20,13 @@ export function TextSection({ title, text }) {
 }
 
 export function PhotoSection({ photoIds }) {
+  const { width } = useWindowDimensions();
   if (photoIds.length === 0) return null;
+  const spacingWidth = 2 * spacing.lg + (PHOTO_COLUMN_COUNT - 1) * spacing.sm;
+  const size = Math.floor((width - spacingWidth) / PHOTO_COLUMN_COUNT);
   return (
     <Section title="Photos">
-      <PhotoGallery photoIds={photoIds} size={DETAIL_THUMBNAIL_SIZE} />
+      <PhotoGallery photoIds={photoIds} size={size} />
     </Section>
   );
 }

@@ -80,5 +80,5 @@ export const AdminTabs = () => <Tabs tabs={ADMIN_TABS} />;
 const styles = StyleSheet.create({
   bar: { paddingTop: spacing.xs, borderTopWidth: 0, backgroundColor: colors.card },
   label: { fontSize: 12, lineHeight: 16, marginHorizontal: -spacing.xs },
-  badge: { color: colors.onAccent, fontWeight: '700' },
+  badge: { end: -spacing.md, color: colors.onAccent, fontWeight: '700' },
 });

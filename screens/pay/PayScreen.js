@@ -96,7 +96,7 @@ export function PayScreen({ navigation }) {
         />
         <ListRow
           icon="repeat-outline"
-          title="Pay cycle"
+          title="Pay period"
           value={PAY_CYCLE_LABELS[preferences.pay_period_days]}
           onPress={() => navigation.navigate('PayPeriodSettings')}
         />

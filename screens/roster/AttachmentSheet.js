@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import { useRef } from 'react';
 
 import { Button } from '../../components/Button';
@@ -38,7 +39,7 @@ export function AttachmentSheet({
   async function handleRemove() {
     await removeAttachment.mutateAsync({ recordType, id: record.id });
     onClose();
-    showToast(`Removed the ${noun}`, {
+    showToast(`${upperFirst(noun)} removed`, {
       actionLabel: 'Undo',
       onAction: () => saveAttachment.mutateAsync({ recordType, shift, record }).catch(showError),
     });

@@ -86,14 +86,14 @@ function LeaveDates() {
     if (values.to < values.from) setFieldValue('to', values.from);
   }, [values.from, values.to, setFieldValue]);
   return (
-    <Row align="flex-start">
-      <DateField name="from" label="First day" {...DATE_LIMITS} style={styles.field} />
+    <Row align="flex-start" isWrapping>
+      <DateField name="from" label="First day" {...DATE_LIMITS} style={styles.date} />
       <DateField
         name="to"
         label="Last day"
         {...DATE_LIMITS}
         minimumDate={values.from}
-        style={styles.field}
+        style={styles.date}
       />
     </Row>
   );
@@ -180,4 +180,5 @@ function RemoveLeaveButtons({ date, leaveRange, onDone }) {
 
 const styles = StyleSheet.create({
   field: { flex: 1 },
+  date: { flexGrow: 1, flexBasis: 172 },
 });

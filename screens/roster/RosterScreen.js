@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DaySheet } from './DaySheet';
 import { MonthView } from './MonthView';
@@ -29,6 +29,7 @@ import { useSettings } from '../../services/profile.service';
 import { useSchedulePeriod } from '../../services/schedule.service';
 import { spacing } from '../../styles/theme';
 
+const NAVIGATOR_WIDTH = 196;
 const UNIT_OPTIONS = toOptions({ week: 'Week', month: 'Month' });
 
 export function RosterScreen() {
@@ -36,6 +37,7 @@ export function RosterScreen() {
   const { rateTable } = useSettings();
   const links = useRosterLinks();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const [unit, setUnit] = useState('week');
   // Null follows today, so that a screen left open moves on to the new week.
   const [chosenDate, setChosenDate] = useState(null);
@@ -75,7 +77,7 @@ export function RosterScreen() {
           }
           onStep={handleStep}
           onTitlePress={() => setChosenDate(null)}
-          style={styles.navigator}
+          style={[styles.navigator, { flexBasis: NAVIGATOR_WIDTH * fontScale }]}
         />
         <SegmentedControl
           options={UNIT_OPTIONS}
@@ -124,7 +126,7 @@ function Period({ period, onAddShift, ...props }) {
 
 const styles = StyleSheet.create({
   controls: { marginVertical: -spacing.xs },
-  navigator: { flexGrow: 100, flexBasis: 196, marginLeft: -spacing.md },
+  navigator: { flexGrow: 100, flexShrink: 1, marginLeft: -spacing.md },
   toggle: { flexGrow: 1 },
   period: { flexGrow: 1, gap: spacing.md },
 });

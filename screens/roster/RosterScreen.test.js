@@ -132,9 +132,7 @@ it.each([
 it('names the night of a sign-on past midnight', async () => {
   await renderRoster({ records: { roster_pattern: buildOneLineRoster('24:20-08:00') } });
 
-  expect(
-    await findButton(/^Mon 25 Jan, 00:20 – 08:00, .*Mon night into Tue 26 Jan/),
-  ).toBeOnTheScreen();
+  expect(await findButton(/^Mon 25 Jan, 00:20 – 08:00, .*Mon night into Tue/)).toBeOnTheScreen();
 });
 
 it.each([

@@ -85,19 +85,19 @@ function DriverSections() {
         <ListCard>
           <LinkRow
             route="Rates"
-            icon="wallet-outline"
+            icon="cash-outline"
             title="Rates and employment type"
             subtitle={`${EMPLOYMENT_LABELS[rateTable.employment]} · ${formatRate(rateTable.base_rate_millicents)} an hour`}
           />
           <LinkRow
             route="Holidays"
-            icon="sunny-outline"
+            icon="star-outline"
             title="Public holidays"
             subtitle={STATE_NAMES[rateTable.holiday_state]}
           />
           <LinkRow
             route="PayPeriodSettings"
-            icon="calendar-outline"
+            icon="repeat-outline"
             title="Pay period"
             subtitle={preferences.pay_period_days === 7 ? 'Weekly' : 'Fortnightly'}
           />
@@ -114,10 +114,14 @@ function DriverSections() {
           <LinkRow
             route="RestSettings"
             icon="bed-outline"
-            title="Rest between shifts"
-            subtitle={restMinutes ? `At least ${formatDuration(restMinutes)}` : 'No minimum'}
+            title="Rest warnings"
+            subtitle={
+              restMinutes
+                ? `Under ${formatDuration(restMinutes)} between shifts`
+                : 'Standard hours only'
+            }
           />
-          <LinkRow route="Exports" icon="share-outline" title="Export" />
+          <LinkRow route="Exports" icon="share-outline" title="Export and share" />
         </ListCard>
       </Section>
     </>

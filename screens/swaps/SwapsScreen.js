@@ -46,7 +46,7 @@ export function SwapsScreen() {
     <Screen
       title="Swaps"
       isScrollable={false}
-      actions={<IconButton icon="add" color="accent" size={28} {...offerButtonProps} />}
+      actions={<IconButton icon="add" size={28} {...offerButtonProps} />}
     >
       <PagedList
         query={query}

@@ -11,7 +11,7 @@ export function CheckCounts({ summary, filters, onChange }) {
   return (
     <Row align="stretch">
       <CountTile
-        label="Checks"
+        label={summary?.check_count === 1 ? 'Check' : 'Checks'}
         count={summary?.check_count}
         onPress={() => onChange({ isFailed: false, isFlagged: false })}
       />

@@ -1,6 +1,7 @@
 import { useFormikContext } from 'formik';
 import xor from 'lodash/xor';
 import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
@@ -24,6 +25,7 @@ import {
   parseDayForm,
 } from '../../../domain/rosterDraftForms';
 import { DISCARD_CONFIRMATION } from '../../../hooks/useDiscardGuard';
+import { spacing } from '../../../styles/theme';
 import { describeReviewReason, formatDutyTimes, getDayName, getWeekdayName } from '../wording';
 
 const KIND_OPTIONS = toOptions({ [SHIFT_KIND]: 'Shift', ...DAY_CODE_LABELS });
@@ -159,6 +161,7 @@ function CopyToField({ line, dayIndex, firstWeekday }) {
                 label={getLabel(index)}
                 isSelected={values.copy_to.includes(index)}
                 onPress={() => setFieldValue('copy_to', xor(values.copy_to, [index]))}
+                style={styles.copyChip}
               />
             ),
         )}
@@ -166,3 +169,7 @@ function CopyToField({ line, dayIndex, firstWeekday }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  copyChip: { paddingHorizontal: spacing.sm },
+});

@@ -1,6 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
@@ -15,6 +15,7 @@ import { findNumberingGap, isBlankLine } from '../../../domain/rosterDraftLines'
 import { TOUCH_TARGET } from '../../../styles/theme';
 
 const DATE_LIMITS = { minimumDate: '2000-02-01', maximumDate: '2100-12-31' };
+const NUMBER_FIELD_WIDTH = 70;
 const WEEK_OPTIONS = [
   { value: 0, label: 'I’m in week 1' },
   { value: 1, label: 'I’m in week 2' },
@@ -36,6 +37,9 @@ function useContinuedRotation(draft) {
 export function SettingsFields({ draft, lines }) {
   const { values, setFieldValue } = useFormikContext();
   useContinuedRotation(draft);
+  const { fontScale } = useWindowDimensions();
+  // With large text the date moves to its own row, so that the labels do not wrap.
+  const numberStyle = { flexGrow: 1, flexBasis: NUMBER_FIELD_WIDTH * fontScale };
   const hasNumericLabels = lines.every((line) => /^\d+$/.test(line.label));
   return (
     <Column gap="sm">
@@ -45,7 +49,7 @@ export function SettingsFields({ draft, lines }) {
           label="Lines"
           inputMode="numeric"
           selectTextOnFocus
-          style={styles.number}
+          style={numberStyle}
         />
         {lines.length > 1 && (
           <TextField
@@ -54,7 +58,7 @@ export function SettingsFields({ draft, lines }) {
             inputMode={hasNumericLabels ? 'numeric' : 'text'}
             autoCorrect={false}
             selectTextOnFocus
-            style={styles.number}
+            style={numberStyle}
           />
         )}
         <DateField name="effective_from" label="From" style={styles.date} {...DATE_LIMITS} />
@@ -129,7 +133,6 @@ function LineCountNotices({ draft, lines }) {
 }
 
 const styles = StyleSheet.create({
-  number: { flexGrow: 1, flexBasis: 70 },
   hint: { flexGrow: 2, flexBasis: 148 },
   date: { flexGrow: 1, flexBasis: 172 },
   clearableDate: { flexBasis: 172 + TOUCH_TARGET },

@@ -57,5 +57,5 @@ function DayRow({ day }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
-  date: { width: '34%' },
+  date: { minWidth: '34%' },
 });
