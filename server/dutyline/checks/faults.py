@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, func, select, update
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, any_, case, func, select, update
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from dutyline.accounts.authentication import RequestContext
@@ -14,7 +14,7 @@ from dutyline.checks.schemas import AdminCheck, FaultGroup, FaultUpdate
 from dutyline.checks.service import fetch_check_page, load_depot, select_admin_checks
 from dutyline.errors import ApiError
 from dutyline.notifications.service import notify_users
-from dutyline.pagination import Page, fetch_page
+from dutyline.pagination import PAGE_SIZE, Page, fetch_page, parse_page_cursor
 from dutyline.records.locking import lock_sync_counters
 
 STATUS_DESCRIPTIONS = {"open": "open", "in_progress": "in progress", "resolved": "resolved"}
@@ -29,9 +29,25 @@ def pick_latest(
     return latest_value
 
 
+def match_next_resolutions(
+    is_match: ColumnElement[bool], cursor: str | None
+) -> ColumnElement[bool]:
+    """Match enough resolved faults for one page, so that years of history are not grouped."""
+    instants = select(Fault.resolved_at).where(is_match, Fault.resolved_at.is_not(None))
+    if cursor is not None:
+        instants = instants.where(Fault.resolved_at <= parse_page_cursor(cursor)[0])
+    # Every instant but the cursor's has an unlisted group. One more group detects a next page.
+    instants = instants.distinct().order_by(Fault.resolved_at.desc()).limit(PAGE_SIZE + 2)
+    return Fault.resolved_at == any_(func.array(instants.correlate(None).scalar_subquery()))
+
+
 async def list_fault_groups(
     context: RequestContext, *, is_resolved: bool, search: str, cursor: str | None
 ) -> Page[FaultGroup]:
+    is_match = and_(
+        Fault.depot_id == context.depot_id,
+        Fault.bus_no.contains(normalize_bus_number(search), autoescape=True),
+    )
     status = case((func.bool_or(Fault.status == "open"), "open"), else_=func.min(Fault.status))
     groups = (
         select(
@@ -47,9 +63,10 @@ async def list_fault_groups(
             func.max(Fault.reported_at).label("last_reported_at"),
         )
         .where(
-            Fault.depot_id == context.depot_id,
-            Fault.resolved_at.is_not(None) if is_resolved else Fault.resolved_at.is_(None),
-            Fault.bus_no.contains(normalize_bus_number(search), autoescape=True),
+            is_match,
+            match_next_resolutions(is_match, cursor)
+            if is_resolved
+            else Fault.resolved_at.is_(None),
         )
         .group_by(Fault.bus_no, Fault.item, Fault.resolved_at)
         .subquery()

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from migrations.operations import (
     create_timestamp_column,
     create_user_id_column,
+    hide_from_planner,
     secure_table,
     track_changes,
 )
@@ -118,7 +119,7 @@ def create_fault_table() -> None:
     secure_table(
         "faults",
         "SELECT, INSERT, UPDATE (status, admin_note, updated_at, resolved_at)",
-        select=IS_DRIVER_OR_ADMIN,
+        select=hide_from_planner(IS_DRIVER_OR_ADMIN),
         insert=IS_OWN_REPORT,
         update="depot_id = request_admin_depot_id()",
     )

@@ -123,3 +123,18 @@ async def test_group_lists_the_checks_that_reported_it(client, driver, admin):
 
 async def test_update_returns_404_for_an_unknown_fault(client, admin):
     assert (await update_group(client, admin, {"id": uuid4()}, "resolved")).status_code == 404
+
+
+async def test_resolved_groups_are_paged_without_gaps(client, driver, admin):
+    bus_numbers = [str(number) for number in range(62)]
+    for bus_no in bus_numbers:
+        await create_check(client, driver, bus_no=bus_no, failed_items=["tyres"])
+        await update_only_group(client, admin, "resolved")
+
+    listed_bus_numbers, params = [], {"is_resolved": True}
+    for _ in range(3):
+        page = (await client.get("/admin/faults", params=params, headers=admin.headers)).json()
+        listed_bus_numbers += [group["bus_no"] for group in page["items"]]
+        params["cursor"] = page["next_cursor"]
+
+    assert (listed_bus_numbers, params["cursor"]) == (bus_numbers[::-1], None)
