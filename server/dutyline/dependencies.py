@@ -26,14 +26,19 @@ BearerCredentials = Annotated[
 
 
 async def get_user_context(
-    session: PrivilegedSession, credentials: BearerCredentials
+    session: AsyncSession, credentials: BearerCredentials
 ) -> RequestContext:
     if credentials is None:
         raise UnauthenticatedError
     return await authenticate_token(session, credentials.credentials)
 
 
-UserContext = Annotated[RequestContext, Depends(get_user_context)]
+async def begin_user_transaction(credentials: BearerCredentials) -> AsyncIterator[RequestContext]:
+    async with begin_transaction(get_api_engine()) as session:
+        yield await get_user_context(session, credentials)
+
+
+UserContext = Annotated[RequestContext, Depends(begin_user_transaction, scope="function")]
 
 
 async def get_admin_context(context: UserContext) -> RequestContext:

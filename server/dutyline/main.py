@@ -34,12 +34,13 @@ from dutyline.sync.router import router as sync_router
 
 logger = logging.getLogger(__name__)
 
+# Routers are matched in order, and a pull is the most frequent request.
 ROUTERS = [
+    sync_router,
     health_router,
     accounts_router,
     depots_router,
     depot_admin_router,
-    sync_router,
     rosters_router,
     holidays_router,
     photos_router,
