@@ -25,9 +25,7 @@ BearerCredentials = Annotated[
 ]
 
 
-async def get_user_context(
-    session: AsyncSession, credentials: BearerCredentials
-) -> RequestContext:
+async def get_user_context(session: AsyncSession, credentials: BearerCredentials) -> RequestContext:
     if credentials is None:
         raise UnauthenticatedError
     return await authenticate_token(session, credentials.credentials)

@@ -1,9 +1,11 @@
 """Queries that cover many sockets at once. They run with the connection's own privileges."""
 
 from collections.abc import Collection
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, and_, any_, case, func, literal, select
+from sqlalchemy import ARRAY, Select, Uuid, and_, any_, bindparam, case, func, select
 from sqlalchemy.orm import aliased
 
 from dutyline.accounts.models import User, UserSession
@@ -16,22 +18,22 @@ from dutyline.notifications.models import Notification
 SessionKey = tuple[UUID, str]
 
 
-def select_sessions(session_ids: Collection[UUID]) -> Select[UUID, str]:
-    return (
-        select(UserSession.id, User.role)
-        .join(User, User.id == UserSession.user_id)
-        .where(UserSession.id == any_(literal(list(session_ids), ARRAY(Uuid))))
-    )
+SESSIONS_QUERY = (
+    select(UserSession.id, User.role)
+    .join(User, User.id == UserSession.user_id)
+    .where(UserSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))))
+)
 
 
 async def find_valid_sessions(session_ids: Collection[UUID]) -> set[SessionKey]:
     async with begin_transaction(get_api_engine()) as session:
-        rows = await session.execute(select_sessions(session_ids))
+        rows = await session.execute(SESSIONS_QUERY, {"session_ids": list(session_ids)})
     return {(session_id, role) for session_id, role in rows}
 
 
-async def load_heartbeats(session_ids: Collection[UUID]) -> dict[SessionKey, HeartbeatEvent]:
-    """Return a heartbeat for each of `session_ids` that still exists."""
+@cache
+def get_heartbeat_query() -> Select[*tuple[Any, ...]]:
+    """Build the query once, since building it costs more than running it for one socket."""
     depot_thread = aliased(ChatThread)
     inbox_version = select(
         func.sum(
@@ -47,19 +49,19 @@ async def load_heartbeats(session_ids: Collection[UUID]) -> dict[SessionKey, Hea
         .order_by(Notification.created_at.desc())
         .limit(1)
     )
-    query = (
-        select_sessions(session_ids)
-        .add_columns(
-            ChatThread,
-            case((User.role == "admin", inbox_version.scalar_subquery())),
-            latest_notification_id.scalar_subquery(),
-        )
-        .outerjoin(
-            ChatThread, and_(ChatThread.driver_id == User.id, ChatThread.depot_id == User.depot_id)
-        )
+    return SESSIONS_QUERY.add_columns(
+        ChatThread,
+        case((User.role == "admin", inbox_version.scalar_subquery())),
+        latest_notification_id.scalar_subquery(),
+    ).outerjoin(
+        ChatThread, and_(ChatThread.driver_id == User.id, ChatThread.depot_id == User.depot_id)
     )
+
+
+async def load_heartbeats(session_ids: Collection[UUID]) -> dict[SessionKey, HeartbeatEvent]:
+    """Return a heartbeat for each of `session_ids` that still exists."""
     async with begin_transaction(get_api_engine()) as session:
-        rows = await session.execute(query)
+        rows = await session.execute(get_heartbeat_query(), {"session_ids": list(session_ids)})
         return {
             (session_id, role): HeartbeatEvent(
                 thread=thread, inbox_version=version, latest_notification_id=notification_id

@@ -13,6 +13,8 @@ from dutyline.notifications.event_bus import Envelope, EventBus
 logger = logging.getLogger(__name__)
 
 HEARTBEAT_INTERVAL_SECONDS = 20
+# Requests are served between batches, instead of waiting for every socket's heartbeat.
+HEARTBEAT_BATCH_SIZE = 200
 REVOCATION_CHECK_INTERVAL_SECONDS = 3
 
 
@@ -90,7 +92,9 @@ class SocketHub:
         with suppress(TimeoutError):
             await asyncio.wait_for(self.heartbeat_request.wait(), HEARTBEAT_INTERVAL_SECONDS)
         self.heartbeat_request.clear()
-        await send_heartbeats(self.list_connections(self.connections_by_user))
+        connections = self.list_connections(self.connections_by_user)
+        for start in range(0, len(connections), HEARTBEAT_BATCH_SIZE):
+            await send_heartbeats(connections[start : start + HEARTBEAT_BATCH_SIZE])
 
     async def check_revocations(self) -> None:
         await asyncio.sleep(REVOCATION_CHECK_INTERVAL_SECONDS)
