@@ -243,3 +243,37 @@ def test_ambiguous_grid_cell_is_flagged(text):
 
 def test_x_marks_the_morning_after_midnight():
     assert get_times(parse_times("430p", "1230x")) == "16:30 00:30"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "263 PM\n13:30-21:30\nRt 370",
+        "263: 13:30-21:30\nvia 370",
+        "Dty 263\n1330-2130\nM 1700-1730\nR 370",
+    ],
+)
+def test_duty_and_route_spelling(text):
+    row = parse_grid_cell(text)
+
+    assert (row.duty_number, row.routes, row.needs_review) == ("263", ["370"], False)
+
+
+def test_meal_with_a_label_for_each_time():
+    row = parse_grid_cell("On 5.30\nCrib from 10.00\nCrib to 10.30\nOff 13.30")
+
+    assert get_times(row) == "05:30 10:00 10:30 13:30"
+
+
+def test_compact_times_between_a_duty_number_and_paid_hours():
+    row = parse_grid_cell("1224\n1505 2140\n6:03")
+
+    assert (row.duty_number, get_times(row), row.needs_review) == ("1224", "15:05 21:40", False)
+
+
+def test_number_in_a_meal_location_is_not_the_duty():
+    assert parse_grid_cell("05:30-13:30\nMeal 10:00-10:30 at Stand 4").duty_number is None
+
+
+def test_compact_range_wrapped_around_its_dash():
+    assert get_times(parse_grid_cell("#165\n0630\n-\n1631")) == "06:30 16:31"

@@ -114,3 +114,33 @@ def test_location_before_the_times_is_not_the_meals():
     row = parse_monday("Location|On|Off|Meal", "City|05:30|13:30|09:00-09:30")
 
     assert not row.breaks[0].outside_depot
+
+
+def test_second_piece_in_compact_times():
+    row = parse_monday("Spell 1|Spell 2", "1452/1845|1945/2305")
+
+    assert get_times(row) == "14:52 18:45 19:45 23:05"
+
+
+def test_short_second_piece_in_compact_times_is_flagged():
+    assert parse_monday("Duty|Spell 1|Spell 2", "412|1452/1845|1945/2045").needs_review
+
+
+def test_number_between_the_day_and_its_times_is_the_duty():
+    assert parse_monday("Alpha|On|Off", "2488|05:30|13:30").duty_number == "2488"
+
+
+def test_places_after_a_meal_are_its_location():
+    result = parse_table(
+        "Line|Day|On|Off|Meal|Meal Taken",
+        "1|Mon|05:30|13:30|10:00-10:30|City",
+        "1|Tue|05:30|13:30|10:00-10:30|Depot",
+    )
+
+    assert result.rows[0].breaks[0].outside_depot
+
+
+def test_header_of_partly_known_titles():
+    result = parse_table("Which day|Your shift|Your break|Usual routes", "Mon|05:30-13:30||370")
+
+    assert get_times(result.rows[0]) == "05:30 13:30"

@@ -85,3 +85,14 @@ def test_ditto_mark_repeats_the_date():
     rows = parse_table("Date|Start|Finish", "1/3/27|05:30|09:30", '"|14:30|18:30').rows
 
     assert [(row.sign_on, row.sign_off) for row in rows] == [("05:30", "18:30")]
+
+
+def test_total_under_the_dates_is_not_part_of_a_date():
+    rows = parse_table(
+        "Roster date as printed|Start|Finish|Paid",
+        "1/3/27|05:30|13:30|8:00",
+        "Hours this week|||8:00",
+        "2/3/27|05:30|13:30|8:00",
+    ).rows
+
+    assert [row.needs_review for row in rows] == [False, False]

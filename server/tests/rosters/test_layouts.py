@@ -380,3 +380,19 @@ def test_weekday_that_no_line_lists_is_flagged():
     result = parse_table("Line|Day|On|Off", "1|Mon|RDO", "1|Wed|05:30|13:30")
 
     assert get_reasons(result.rows[1]) == [("day", "missing", None)]
+
+
+def test_day_column_of_initials():
+    rows = [f"1|{day}|{'05:30|13:30' if day == 'W' else 'RDO'}" for day in "SMTWTFS"]
+
+    result = parse_table("Line|Day|On|Off", *rows)
+
+    assert (result.first_weekday, result.rows[3].sign_on) == (6, "05:30")
+
+
+def test_legend_defines_a_day_code():
+    section = create_section(WEEK_HEADER, "1" + "|05:30-13:30" * 6 + "|ZZ", heading="ZZ = day off")
+
+    row = parse_sections(section).rows[6]
+
+    assert (row.day_code, row.needs_review) == ("OFF", False)

@@ -35,3 +35,14 @@ def test_dashes_under_a_short_title_are_not_a_row():
     ).rows[0]
 
     assert (row.line_label, row.source_text) == ("1", "05:30 13:30")
+
+
+def test_labels_in_wrapped_cells_are_not_a_header():
+    result = parse_report(
+        "Line  Mon          Tue          Wed",
+        "1     05:30-13:30  05:30-13:30  05:30-13:30",
+        "      Shift: 235   Hrs:         Shift: 333",
+        "2     14:00-22:00  14:00-22:00  14:00-22:00",
+    )
+
+    assert result.rows[7].sign_on == "14:00"

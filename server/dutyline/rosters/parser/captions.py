@@ -18,9 +18,11 @@ FURNITURE_PATTERN = re.compile(
     r"|://|^\d+/\d+/\d+,\s\d+:\d\d",
     re.IGNORECASE,
 )
+TOTAL_PATTERN = re.compile(r"(?:hours|hrs|sum|weekly|fortnight\w*|paid)\b", re.IGNORECASE)
 HEADING_PATTERN = re.compile(r"\b(?:rotation|rota|roster|duties|shifts)\b", re.IGNORECASE)
 LINE_HEADING_PATTERN = re.compile(
-    r"(?:roster\s)?(?:line|week)\s?(?:no\.?|number|#)?:?\s?([a-z]{0,2}\d{1,4}[a-z]?|[a-z])\b",
+    r"(?:roster\s)?(?:line|week|wk|position|pos)\s?(?:no\.?|number|#)?:?\s?"
+    r"([a-z]{0,2}\d{1,4}[a-z]?|\b[a-z])\b",
     re.IGNORECASE,
 )
 DIVIDER_PATTERN = re.compile(r"(?=.*[-=_+*]{3})[-=_+*\s]+")
@@ -66,7 +68,8 @@ def is_caption(line: TextLine, columns: list[Column]) -> bool:
     is_in_grid_day = any(
         column.day_number is not None and column.overlaps_horizontally(first) for column in columns
     )
-    if FURNITURE_PATTERN.search(first.text):
+    is_total = not is_in_grid_day and len(others) <= 2 and TOTAL_PATTERN.match(first.text)
+    if is_total or FURNITURE_PATTERN.search(first.text):
         # A grid's cells may each end with their own total.
         return not is_in_grid_day or len(others) < 2
     return (

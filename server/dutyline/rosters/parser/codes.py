@@ -12,15 +12,16 @@ CODE_PATTERNS = {
     r"|noduty|nwd|ro|wo|noshift|notrostered|bookoff|blank|[bceps]do|dil|toil|dayinlieu|ph|publicholiday",
     "LEAVE": r"al|lsl|lwop|hols?|holidays?|(?:on|annual|longservice|personal)?leave",
     SPARE: r"(?:am|pm|early|late|day)?(?:spare|standby|relief|cover|reserve)"
-    r"(?:am|pm|early|late|duty|shift|driver)?|sp|spr|sb|sby|stby|stdby|rel|res"
+    r"(?:am|pm|early|late|duty|shift|driver)?|extra|cov|sp|spr|sb|sby|stby|stdby|rel|res"
     r"|asreq(?:uired|d)?|ar|asdirected|oncall|avail(?:able)?",
 }
 CODE_PATTERN = re.compile(
     "|".join(f"(?P<{code}>{source})" for code, source in CODE_PATTERNS.items())
 )
-ROUTE_LABEL = re.compile(r"\b(?:routes?|rtes?|rts?|svc)(?![a-z])[.:]*", re.IGNORECASE)
+ROUTE_LABEL = re.compile(r"\b(?:routes?|rtes?|rts?|svc|via)(?![a-z])[.:]*", re.IGNORECASE)
 PUNCTUATION = re.compile(r"[\s./()*:-]")
 PLACEHOLDER = re.compile(r"[\s.:/*_•·-]*|n/?a|nil|none", re.IGNORECASE)
+LEGEND_ENTRY = re.compile(r"([A-Z/]{1,5}) ?= ?([A-Za-z ]+?)(?=[,;.]|  |$| \S+ ?=)")
 # Text that makes the values beside it uncertain.
 DOUBT_PATTERN = re.compile(
     r"\?|\b(?:tb[acd]|to\sbe\s\w+|cancel\w*|cxl|void|deleted|withdrawn|amended|revised|approx\w*"
@@ -37,3 +38,9 @@ def parse_day_code(text: str) -> str | None:
 def is_placeholder(text: str) -> bool:
     """Return whether `text` is empty or a mark, such as a dash, that stands for an empty cell."""
     return PLACEHOLDER.fullmatch(text) is not None
+
+
+def find_legend_codes(captions: list[str]) -> dict[str, str]:
+    """Return the day code of each abbreviation that a legend defines, as in "Z = day off"."""
+    entries = (entry for caption in captions for entry in LEGEND_ENTRY.findall(caption))
+    return {name: code for name, meaning in entries if (code := parse_day_code(meaning))}

@@ -4,6 +4,7 @@ import re
 from typing import NamedTuple
 
 WEEKDAY_PREFIXES = ["mo", "tu", "we", "th", "fr", "sa", "su"]
+WEEKDAY_INITIALS = "MTWTFSS"
 MONTH_PREFIXES = [
     "jan",
     "feb",
@@ -44,7 +45,7 @@ WEEKDAY_RANGE = re.compile(
     rf"\b({WEEKDAY}|m)\.?\s*(?:-|to|thru|through)\s*({WEEKDAY}|f\b)", re.IGNORECASE
 )
 WEEKDAY_GROUPS = [
-    (re.compile(r"\b(?:week\s?days?|wkdy|mf|school days?)\b", re.IGNORECASE), range(5)),
+    (re.compile(r"\b(?:week\s?days?|wkdy|mf|mtwth?f|school days?)\b", re.IGNORECASE), range(5)),
     (re.compile(r"\bweekends?\b", re.IGNORECASE), range(5, 7)),
     (re.compile(r"\bdaily\b", re.IGNORECASE), range(7)),
 ]

@@ -21,7 +21,21 @@ NOT_A_NAME = re.compile(
     re.IGNORECASE,
 )
 COMPACT_NUMBER = re.compile(r"\d{4}")
+REPORT_TIME = re.compile(r"0\d{3}")
 LOCATION_PREFIX = re.compile(r"(?:at|in)\b\s*", re.IGNORECASE)
+
+
+def find_compact_times(identifiers: list[str], text: str) -> list[str]:
+    """Return the four-digit `identifiers` that make a shift, if only one choice of them does."""
+    numbers = [identifier for identifier in identifiers if COMPACT_NUMBER.match(identifier)]
+    if len(numbers) == 4 and is_plausible_shift(numbers[0], numbers[-1]):
+        return numbers
+    pairs = [pair for pair in pairwise(numbers) if is_plausible_shift(*pair)]
+    if same_line_pairs := [pair for pair in pairs if " ".join(pair) in text.split("\n")]:
+        pairs = same_line_pairs
+    elif len(numbers) == 3 and numbers[0].startswith("0"):
+        pairs = [pair for pair in pairs if pair[0] == numbers[0]]
+    return list(pairs[0]) if len(pairs) == 1 and len(numbers) <= 3 else []
 
 
 @dataclass
@@ -51,7 +65,8 @@ class FreeTextReader:
         for token in TOKEN_PATTERN.finditer(text):
             self.read_token(token)
         self.close_break()
-        self.read_loose_values(text)
+        self.read_loose_times(text, has_own_range=len(self.values.spans) > span_count)
+        self.read_loose_identifiers(text)
         spans = self.values.spans[span_count:]
         if doubt and not any(doubt[0] in span.text for span in spans):
             self.values.flag("breaks" if self.has_only_breaks else "day", "unreadable", doubt[0])
@@ -62,6 +77,9 @@ class FreeTextReader:
 
     def read_token(self, token: re.Match[str]) -> None:
         kind, text = token.lastgroup, token[0]
+        # The number in a meal's location, such as "Stand 4".
+        if kind == "identifier" and self.open_break and self.location_words and len(text) <= 2:
+            return
         if kind == "word" and not DAMAGED_TIME.search(text):
             self.read_word(text)
             return
@@ -102,7 +120,7 @@ class FreeTextReader:
             self.values.day_code = code
             self.known_texts.append(text)
         elif self.open_break or self.expects_break or self.has_only_breaks:
-            self.location_words += [text] if any(map(str.isalpha, text)) else []
+            self.location_words += [text] if sum(map(str.isalpha, text)) > 1 else []
         else:
             self.unknown_words.append(text)
 
@@ -130,23 +148,25 @@ class FreeTextReader:
         else:
             self.expects_break = False
 
-    def read_loose_values(self, text: str) -> None:
-        """Decide which of the unpaired numbers are times, a duration, the duty and routes."""
+    def read_loose_times(self, text: str, has_own_range: bool) -> None:
+        """Decide whether the numbers outside any range are a shift or its paid hours."""
+        # An earlier cell may hold the day's first piece.
         pieces = [span for span in self.values.spans if not span.is_break]
-        if not pieces and not self.times:
-            self.find_compact_times()
-        if (
-            len(pieces) == 1
-            and len(self.times) == 2
-            and encloses(Span(self.times[0], self.times[1]), pieces[0])
-        ):
-            self.values.spans.insert(0, Span(self.times[0], self.times[1]))
-        elif pieces:
-            for time in self.times:
+        has_own_piece = has_own_range and bool(pieces)
+        if not has_own_piece and len(self.times) < 2:
+            self.take_compact_times(text)
+        times = self.times
+        if len(pieces) == 1 and len(times) == 2 and encloses(Span(times[0], times[1]), pieces[0]):
+            self.values.spans.insert(0, Span(times[0], times[1]))
+        elif has_own_piece or (pieces and len(times) == 1):
+            for time in times:
                 if not is_duration_of(time, pieces[0].start, pieces[-1].end):
                     self.values.flag("day", "unreadable", time)
-        elif not (self.values.day_code and PAID_DAY_OFF_HOURS.fullmatch(" ".join(self.times))):
+        elif not (self.values.day_code and PAID_DAY_OFF_HOURS.fullmatch(" ".join(times))):
             self.pair_times()
+
+    def read_loose_identifiers(self, text: str) -> None:
+        """Decide which of the remaining numbers are the duty and a route."""
         last_line = text.rpartition("\n")[2]
         if (
             self.has_unlabelled_routes
@@ -154,23 +174,22 @@ class FreeTextReader:
             and self.identifiers[-1:] == [last_line]
         ):
             self.values.routes.append(self.identifiers.pop())
-        if self.identifiers and not self.values.duty_number:
+        # Two four-digit numbers in a cell with no times of its own may be a very short piece.
+        numbers = [text for text in self.identifiers if COMPACT_NUMBER.fullmatch(text)]
+        if len(numbers) > 1 and numbers == self.known_texts:
+            self.values.flag("day", "unreadable", " ".join(numbers))
+        elif self.identifiers and not self.values.duty_number:
             self.read_duty_number()
 
-    def find_compact_times(self) -> None:
-        """Take four-digit numbers as times, if only one choice of them makes a shift."""
-        numbers = [text for text in self.identifiers if COMPACT_NUMBER.match(text)]
-        pairs = [pair for pair in pairwise(numbers) if is_plausible_shift(*pair)]
-        if len(numbers) == 3 and numbers[0].startswith("0"):
-            pairs = [pair for pair in pairs if pair[0] == numbers[0]]
-        if len(numbers) == 4 and is_plausible_shift(numbers[0], numbers[-1]):
-            self.times = numbers
-        elif len(pairs) == 1 and len(numbers) <= 3:
-            self.times = list(pairs[0])
-        elif len(numbers) == 1 and numbers[0].startswith("0") and self.values.day_code == SPARE:
-            self.times = numbers  # A spare's report time.
-        for text in self.times:
-            self.identifiers.remove(text)
+    def take_compact_times(self, text: str) -> None:
+        """Read four-digit numbers as the times, unless a clock time is not their paid hours."""
+        times = find_compact_times(self.identifiers, text)
+        if not times and self.values.day_code == SPARE:
+            times = [number for number in self.identifiers if REPORT_TIME.fullmatch(number)]
+        if times and all(is_duration_of(time, times[0], times[-1]) for time in self.times):
+            self.times = times
+            for time in times:
+                self.identifiers.remove(time)
 
     def pair_times(self) -> None:
         times = self.times

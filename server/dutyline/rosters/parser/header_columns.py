@@ -46,7 +46,10 @@ def attach_centred_titles(columns: list[Column]) -> None:
     """Give a start and a finish column the title that is centred above but overlaps neither."""
     for index, parent in list(enumerate(columns))[-2:0:-1]:
         before, after = columns[index - 1], columns[index + 1]
-        if parent.center_y >= min(before.top, after.top):
+        if any(
+            parent.center_y >= each.top or parent.bottom >= each.center_y
+            for each in (before, after)
+        ):
             continue
         children = [before, after]
         # "Meal" over From, To and Where may lie between the last two.
@@ -134,8 +137,12 @@ def build_group_columns(titles: list[GroupPhrase], columns: list[Column]) -> lis
 def build_plain_columns(columns: list[Column]) -> list[Column] | None:
     assign_roles(columns)
     roles = {column.role for column in columns}
+    # Labels in a grid's wrapped cells, such as "Shift" and "Hrs", repeat across the days.
+    has_distinct_titles = len({column.title for column in columns}) > len(columns) / 2
     has_values = bool(roles & TIME_ROLES) or (
-        len(roles - UNREAD_ROLES) >= 2 and (len(columns) > 2 or Role.DUTY in roles)
+        has_distinct_titles
+        and len(roles - UNREAD_ROLES) >= 2
+        and (len(columns) > 2 or Role.DUTY in roles)
     )
     return columns if roles & KEY_ROLES and has_values else None
 

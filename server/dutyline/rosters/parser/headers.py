@@ -16,10 +16,12 @@ from dutyline.rosters.parser.vocabulary import find_role, is_header_phrase
 # The space between a header's tiers and within a wrapped title, as fractions of the line height.
 MAX_TIER_GAP = 3.0
 MAX_WRAP_GAP = 0.7
+MIN_DISTINCT_ROLE_COUNT = 4
 GROUP_ROLES = {Role.BREAK, Role.SHIFT}
 
 VALUE_PATTERN = re.compile(
-    r"\d:\d\d|(?<![\d.])\d\d?\.\d\d(?![\d.])|^(?i:duty |shift )?\d{3,4}(?:$| ?-)"
+    r"\d:\d\d|(?<![\d.])\d\d?\.\d\d(?![\d.])"
+    r"|^(?i:(?:duty|shift|run|routes?|rte?):? )?#?\d{3,4}(?:$|,| ?-)"
 )
 WRAPPED_SIGN_OFF = re.compile(r"(?:sign|book|time|clock|knock|on)\W* off", re.IGNORECASE)
 WRAPPED_CODE = re.compile(r"day off|rest day", re.IGNORECASE)
@@ -44,6 +46,14 @@ def is_day_number_line(phrases: list[Phrase]) -> bool:
     return are_days or (are_years and max(numbers) - min(numbers) <= 1)
 
 
+def has_distinct_roles(phrases: list[Phrase]) -> bool:
+    """Recognise a header whose titles are only partly known, as "Your shift" is."""
+    if any(len(phrase.words) > 3 or re.search(r"[\d=:]", phrase.text) for phrase in phrases):
+        return False
+    roles = {find_role(phrase.text) for phrase in phrases if not parse_day_code(phrase.text)}
+    return len(roles - {None, Role.OTHER, Role.NAME}) >= MIN_DISTINCT_ROLE_COUNT
+
+
 def count_titles(line: TextLine) -> int:
     """Return the number of recognised titles in a line that could belong to a header, else 0."""
     if group_phrases := find_group_phrases(line.phrases):
@@ -55,6 +65,8 @@ def count_titles(line: TextLine) -> int:
         return len(day_phrases)
     if phrases[0].text.isdecimal() or any(parse_day_name(phrase.text) for phrase in phrases):
         return 0
+    if has_distinct_roles(phrases):
+        return len(phrases)
     titles = [phrase.text for phrase in phrases if is_header_phrase(phrase.text)]
     if all(parse_day_code(title) for title in titles):
         return 0

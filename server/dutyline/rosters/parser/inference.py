@@ -6,6 +6,7 @@ from itertools import groupby
 
 from dutyline.rosters.parser.codes import is_placeholder, parse_day_code
 from dutyline.rosters.parser.dates import find_weekdays, parse_day_name
+from dutyline.rosters.parser.locations import DEPOT_PATTERN
 from dutyline.rosters.parser.roles import TIME_ROLES, Column, Role, has_day_columns
 from dutyline.rosters.parser.rows import BodyLine
 from dutyline.rosters.parser.times import (
@@ -21,6 +22,7 @@ INFERABLE_ROLES = {Role.UNKNOWN, Role.NOTES, Role.LOCATION}
 
 LINE_NUMBER = re.compile(r"[A-Z]?\d{1,3}")
 DUTY_NUMBER = re.compile(r"[A-Z]{0,3}\d{2,5}[A-Z]?")
+MINUTE_COUNT = re.compile(r"[1-9]\d{0,2}")
 ROUTE_LIST = re.compile(r"\w{1,5}(?:\s?[,/]\s?\w{1,5})*[,/]?")
 
 ColumnTexts = tuple[Column, list[str]]
@@ -54,10 +56,16 @@ def are_duties(texts: list[str]) -> bool:
 
 
 def are_break_lengths(texts: list[str]) -> bool:
-    """Recognise "0:45" and a broken shift's "3:20", which no meal starts at."""
-    minutes = [time for text in texts if (time := parse_time(text)) is not None]
-    is_short = bool(minutes) and min(minutes) <= 60 and max(minutes) <= MAX_BREAK_MINUTES
-    return is_short and is_mostly(texts, TIME_PATTERN.fullmatch)
+    """Recognise "45" and "0:45", and beside them a broken shift's "200" or "3:20"."""
+    minutes = [int(text) if MINUTE_COUNT.fullmatch(text) else parse_time(text) for text in texts]
+    lengths = [length for length in minutes if length is not None]
+    are_numbers = len(lengths) > len(texts) / 2
+    return are_numbers and min(lengths) <= 60 and max(lengths) <= MAX_BREAK_MINUTES
+
+
+def are_locations(texts: list[str]) -> bool:
+    has_depot = any(DEPOT_PATTERN.search(text) for text in texts)
+    return has_depot and not any(map(TIME_PATTERN.search, texts))
 
 
 def is_day_type(text: str) -> bool:
@@ -125,6 +133,20 @@ def infer_line_role(columns: list[ColumnTexts]) -> None:
         first.role = Role.LINE
 
 
+def infer_from_neighbours(columns: list[ColumnTexts]) -> None:
+    """Find a duty number between the day and its times, and a location after a meal."""
+    for index, (column, texts) in enumerate(columns[1:], start=1):
+        roles = [other.role for other, _ in columns]
+        is_unknown = column.role is Role.UNKNOWN and not column.has_unexplained_times
+        follows_day = roles[index - 1] in (Role.DAY, Role.DATE)
+        precedes_times = bool(TIME_ROLES.intersection(roles[index + 1 : index + 2]))
+        if is_unknown and follows_day and precedes_times and Role.DUTY not in roles:
+            column.role = Role.DUTY if is_mostly(texts, DUTY_NUMBER.fullmatch) else column.role
+        follows_break = roles[index - 1] in (Role.BREAK, Role.BREAK_FINISH, Role.BREAK_LENGTH)
+        if (is_unknown or column.role is Role.BREAK) and follows_break and are_locations(texts):
+            column.role = Role.BREAK_LOCATION
+
+
 def infer_plain_roles(columns: list[ColumnTexts]) -> None:
     demote_place_columns(columns)
     infer_range_roles(columns)
@@ -134,6 +156,7 @@ def infer_plain_roles(columns: list[ColumnTexts]) -> None:
         infer_line_role(columns)
     assign_first_match(columns, Role.ROUTES, are_routes)
     assign_first_match(columns, Role.DUTY, are_duties)
+    infer_from_neighbours(columns)
 
 
 def infer_sub_column_roles(columns: list[ColumnTexts]) -> None:

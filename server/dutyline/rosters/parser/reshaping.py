@@ -4,6 +4,7 @@ from dataclasses import replace
 from itertools import pairwise
 
 from dutyline.rosters.parser.cells import Cell
+from dutyline.rosters.parser.dates import WEEKDAY_INITIALS, WEEKDAY_PREFIXES
 from dutyline.rosters.parser.roles import Column, Role
 from dutyline.rosters.parser.tables import Row, Table
 from dutyline.rosters.parser.times import TIME_RANGE_PATTERN
@@ -41,6 +42,23 @@ def expand_ditto_marks(table: Table) -> None:
             above if cell.text.lower() in DITTO_MARKS else cell
             for above, cell in zip(previous.cells, row.cells, strict=True)
         ]
+
+
+def expand_weekday_initials(tables: list[Table]) -> None:
+    """Spell out a day column's M, T, W, T, F, S, S, if no day is skipped to make them ambiguous."""
+    day_cells = [
+        (row.cells, index)
+        for table in tables
+        for index, column in enumerate(table.columns)
+        if column.role is Role.DAY
+        for row in table.rows
+        if len(row.cells[index].text) <= 2
+    ]
+    initials = "".join(cells[index].text[:1] or "?" for cells, index in day_cells)
+    first_weekday = (WEEKDAY_INITIALS * (len(initials) // 7 + 2)).find(initials)
+    if len(initials) >= 7 and first_weekday >= 0:
+        for weekday, (cells, index) in enumerate(day_cells, start=first_weekday):
+            cells[index] = cells[index]._replace(text=WEEKDAY_PREFIXES[weekday % 7])
 
 
 def slice_rows(rows: list[Row], start: int, end: int) -> list[Row]:
@@ -91,4 +109,5 @@ def reshape_tables(tables: list[Table]) -> list[Table]:
     join_divided_rows(tables)
     for table in tables:
         expand_ditto_marks(table)
+    expand_weekday_initials(tables)
     return [unpivot_groups(panel) for table in tables for panel in split_panels(table)]

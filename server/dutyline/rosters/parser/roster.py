@@ -4,6 +4,7 @@ from calendar import SATURDAY
 from math import ceil
 from typing import Any
 
+from dutyline.rosters.parser.codes import find_legend_codes
 from dutyline.rosters.parser.dated import collect_dated_days, fill_weekdays_from_dates, is_dated
 from dutyline.rosters.parser.duties import DutyIndex, apply_duty, index_duties, is_duty_entry
 from dutyline.rosters.parser.entries import RowEntry, read_entries
@@ -47,6 +48,14 @@ def resolve_depot_names(entries: list[RowEntry], depot_names: set[str]) -> None:
         for span in values.spans:
             if span.location.lower() in depot_names:
                 span.location = "Depot"
+
+
+def apply_legend(days: list[DayValues], legend_codes: dict[str, str]) -> None:
+    for values in days:
+        name = values.duty_number or values.cell_text
+        if name in legend_codes and not values.spans:
+            values.day_code, values.duty_number, values.source_text = legend_codes[name], None, name
+            values.reasons = [reason for reason in values.reasons if reason.printed_text]
 
 
 def flag_rare_blank_days(days: list[DayValues]) -> None:
@@ -150,6 +159,7 @@ def build_roster(tables: list[Table], captions: list[str]) -> ParseResult:
         values.spans or values.duty_number or (duties and values.cell_text) for values in days
     ):
         raise RosterParseError("no_roster")
+    apply_legend(days, find_legend_codes(captions))
     flag_rare_blank_days(days)
     build_result = build_dated_roster if is_dated(entries) else build_rotating_roster
     result = build_result(entries, duties, captions)

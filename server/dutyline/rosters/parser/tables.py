@@ -1,5 +1,6 @@
 """Reads each page's tables as rows of cells, and keeps the text around them as captions."""
 
+import re
 from dataclasses import dataclass, field
 from functools import cached_property
 from itertools import pairwise
@@ -25,9 +26,11 @@ from dutyline.rosters.parser.rows import (
     find_keys,
     has_times,
 )
+from dutyline.rosters.parser.tokens import ROUTE
 from dutyline.rosters.parser.untitled_columns import add_untitled_columns
 
 SAMPLE_LINE_COUNT = 60
+WRAPPED_ROUTES = re.compile(rf"{ROUTE},(?: ?{ROUTE},?)*", re.IGNORECASE)
 
 
 @dataclass
@@ -180,7 +183,8 @@ class TableReader:
         if any(self.columns[index].role in (Role.LINE, Role.DAY, Role.DATE) for index in filled):
             return False
         return has_times(line, self.columns) or any(
-            ROUTE_LABEL.match(text) or parse_day_code(text) for text in map(line.get_text, filled)
+            ROUTE_LABEL.match(text) or WRAPPED_ROUTES.fullmatch(text) or parse_day_code(text)
+            for text in map(line.get_text, filled)
         )
 
 

@@ -12,7 +12,7 @@ NEXT_DAY_MARK = r"(?:L\b|\s?\(\+1\)|\s?\+1\b|\+)"
 SUFFIX = rf"{MERIDIEM}?(?:\s?hrs\b|h\b)?{NEXT_DAY_MARK}?[*#^†]?(?![\w:]|\.\d)"
 # Pattern sources for other modules to compose. A compact time looks like a duty number.
 CLOCK_TIME = (
-    rf"(?:(?:\d{{1,2}}[:.h]\d\d(?::\d\d)?|\d{{1,4}}(?={MERIDIEM}(?<=[m.]))){SUFFIX}"
+    rf"(?:(?:\d{{1,2}}[:.h]\d\d(?::\d\d)?|\d{{1,4}}(?=(?<!\d{{3}})\s?[ap]\.?m|[ap]\.?m)){SUFFIX}"
     r"|(?:12\s?)?(?:noon|midday|midnight)\b)"
 )
 COMPACT_TIME = rf"(?:\d{{3,4}}{SUFFIX})"

@@ -4,7 +4,13 @@ import re
 from itertools import pairwise
 
 from dutyline.rosters.parser.captions import LINE_HEADING_PATTERN
-from dutyline.rosters.parser.dates import WEEKDAY, DayName, find_weekdays, parse_day_name
+from dutyline.rosters.parser.dates import (
+    WEEKDAY,
+    WEEKDAY_INITIALS,
+    DayName,
+    find_weekdays,
+    parse_day_name,
+)
 from dutyline.rosters.parser.lines import Phrase, TextLine, create_phrase
 from dutyline.rosters.parser.roles import ColumnGroup, Role
 from dutyline.rosters.parser.vocabulary import find_role
@@ -12,7 +18,6 @@ from dutyline.rosters.parser.vocabulary import find_role
 MIN_DAY_COLUMN_COUNT = 3
 MIN_NUMBERED_LINE_COUNT = 3
 MAX_DAY_TYPE_WORD_COUNT = 5
-WEEKDAY_INITIALS = "MTWTFSS"
 CORNER_ROLES = {Role.LINE, Role.WEEK, Role.ROTATION, Role.DAY}
 
 # Neighbours that are separate titles although only one space divides them.

@@ -5,7 +5,7 @@ import re
 from dutyline.rosters.parser.codes import ROUTE_LABEL
 from dutyline.rosters.parser.times import ANY_TIME, CLOCK_TIME, COMPACT_TIME, RANGE_SEPARATOR
 
-IDENTIFIER = r"[a-z]{0,4}\d{1,5}[a-z]{0,2}(?![\w:]|\.\d|\s?-\s?\d{3})"
+IDENTIFIER = r"[a-z]{0,4}\d{1,5}[a-z]{0,2}(?!\w|:\S|\.\d|\s?-\s?\d{3})"
 ROUTE = r"[a-z]?\d{1,3}[a-z]?\b"
 ROUTE_SEPARATOR = r"\s*[,/;&+]\s*"
 NOT_A_RANGE_START = rf"(?![\w:.]|{RANGE_SEPARATOR}\d)"
@@ -13,9 +13,9 @@ NOT_A_RANGE_START = rf"(?![\w:.]|{RANGE_SEPARATOR}\d)"
 TOKEN_SOURCES = {
     "range": rf"(?P<start>{CLOCK_TIME})"
     rf"(?:{RANGE_SEPARATOR}|\s?/\s?(?={CLOCK_TIME}{NOT_A_RANGE_START}))(?P<end>{CLOCK_TIME})",
-    "compact_range": rf"(?!\d{{3}}\W+\d{{3}}\b)(?P<compact_start>{COMPACT_TIME})(?!\n)"
+    "compact_range": rf"(?!\d{{3}}\W+\d{{3}}\b)(?P<compact_start>{COMPACT_TIME})(?!\n(?!-\n))"
     rf"{RANGE_SEPARATOR}(?P<compact_end>{COMPACT_TIME})(?!-\d{{3}})",
-    "routes": rf"(?:{ROUTE_LABEL.pattern}|r:)\s*"
+    "routes": rf"(?:{ROUTE_LABEL.pattern}|r:|r(?= {ROUTE}(?![:.])))\s*"
     rf"(?P<route_list>\w+(?:{ROUTE_SEPARATOR}\w+(?![\w:]|\.\d)| {IDENTIFIER})*)",
     "duty": r"(?:(?:duty|shift|run|job|turn|dty|board|block)(?:\sno)?[.:\s#]*|#)"
     rf"(?P<duty_number>{IDENTIFIER}(?:[/-]\d\d?\b(?![:.]))?)",
@@ -24,6 +24,7 @@ TOKEN_SOURCES = {
     r"|\d\d?h\s?\d\d?m\b|\d\d?(?:[:.]\d\d?)?\s?(?:w|h|hrs?|hours)\b|\d+\s?m(?:ins?|inutes)\b"
     r"|(?<=\()\d\d?[:.]\d\d?(?=\))|\d\d?\.\d(?!\w)",
     "break_label": r"(?:meal\sbreak|meals?|break|brk|crib|lunch|tea|m/?b|b/k|unpaid)(?![a-z])"
+    r"(?: (?:from|to|start|finish|end)\b)?"
     rf"|[mb](?=:?\s?{ANY_TIME}{RANGE_SEPARATOR}\d)",
     "labelled_time": r"(?:(?:sign|book|s)[\s/-]?)?(?:on|off|start|finish|fin|end)[.:\s]*"
     rf"(?P<label_value>{ANY_TIME})(?!{RANGE_SEPARATOR}\d)",

@@ -6,23 +6,23 @@ from dutyline.rosters.parser.roles import Role
 
 START = (
     r"on|(?:sign|book|clock|log|s)on|starts?|strt|starting|begins?|commence\w*|report\w*|rpt"
-    r"|from|in"
+    r"|beg|from|in"
 )
 FINISH = (
-    r"off|(?:sign|book|clock|log|knock|s)off|finish\w*|fin|ends?|ending|cease|stop|to|until|out"
-    r"|fnsh|clear|release|conclude|dismiss"
+    r"off|(?:sign|book|clock|log|knock|s)off|finish\w*|fin|ends?|ending|ceases?|stops?|to|until|out"
+    r"|fnsh|clear\w*|release\w*|conclu\w*|complet\w*|dismiss\w*"
 )
 BREAK = r"meals?|breaks?|mealbreak|crib|lunch|tea|recess|interval|brk|mb|m b|rest|split|unpaid"
 LOCATION = r"locations?|locn?|place|where|venue|point|at|site|depot"
 DURATION = (
     r"hours?|hrs?|paid|pay|totals?|spread|sprd|span|duration|dur|length|mins?|minutes|worked"
-    r"|ord|ordinary|overtime|ot|kms?"
+    r"|ord|ordinary|overtime|platform|ot|kms?"
 )
 LINE = r"lines?|ln|row|position|pos|slot|seq|sequence|link line"
 WEEK = r"weeks?|wk"
 DUTY = (
     r"duty|duties|shifts?|runs?|jobs?|turn|diagram|block|board|work|working|dty|roster code|code"
-    r"|assignment|task|tour|card|journal"
+    r"|assignment|task|tour|card|journal|allocation|schedule"
 )
 # The suffix of "Start (24 hr)", which does not make the column a duration.
 CLOCK_UNIT = r"(?: time)?(?: 24)? (?:hrs?|hours?)$"
@@ -36,10 +36,16 @@ def compile_terms(*terms: str) -> re.Pattern[str]:
 
 # The first match wins, so the more specific titles come first.
 ROLE_PATTERNS = [
-    (Role.DATE, compile_terms(r"dates?|w [ce]|(?:week|wk) (?:start|commenc|beginn|end|of)\w*")),
+    (
+        Role.DATE,
+        compile_terms(r"dates?|when|w [ce]|(?:week|wk) (?:(?:start|commenc|beginn|end)\w*|of$)"),
+    ),
     (Role.ROUTES, compile_terms(r"bus routes?")),
     (Role.DAY, compile_terms(r"day type|(?:runs|operates) on|operates")),
     (Role.DUTY, re.compile(rf"bus (?:{DUTY})(?: no| number)?$")),
+    (Role.DUTY, re.compile(r"(?:work )?piece (?:of work|no|number|id)$")),
+    (Role.START, re.compile(r"st?$")),
+    (Role.FINISH, re.compile(r"f[tn]?$")),
     (Role.NAME, compile_terms(r"(?:assigned|allocated) to|(?:worked|held|covered) by")),
     (Role.OTHER, compile_terms(r"bus|vehicle|fleet|type|allowance|phone|signature")),
     (Role.OTHER, compile_terms(r"trip|pull|depart\w*|arriv\w*|(?:depot|run) (?:out|in)")),
