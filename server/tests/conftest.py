@@ -64,6 +64,8 @@ async def client(environment):
 def api_url(environment):
     """Serve the API from its own uvicorn process. Requests wait in the backlog until it starts."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
+        # Uvicorn does not set this on an inherited socket, which delays each response by 40 ms.
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         arguments = ["--factory", "dutyline.main:create_app", "--log-level", "warning"]
         process = subprocess.Popen(
             [sys.executable, "-m", "uvicorn", *arguments, "--fd", str(listener.fileno())],
