@@ -75,11 +75,16 @@ export function PayScreen({ navigation }) {
       </SwipeArea>
       <UnenteredDaysNotice days={scheduleQuery.data ?? []} />
       <HolidayCoverageNotice date={range.to} />
-      <PayChart cycle={cycle} date={date} today={today} onSelect={setSelectedDate} />
-      <ListCard>
-        <PayslipRow date={range.from} today={today} />
-        <FinancialYearRow />
-      </ListCard>
+      {/* These read months of shifts, so they wait until the selected period has loaded. */}
+      {!scheduleQuery.isPending && (
+        <>
+          <PayChart cycle={cycle} date={date} today={today} onSelect={setSelectedDate} />
+          <ListCard>
+            <PayslipRow date={range.from} today={today} />
+            <FinancialYearRow />
+          </ListCard>
+        </>
+      )}
       {scheduleQuery.data && <PeriodDetails days={scheduleQuery.data} range={range} />}
       <ListCard>
         <ListRow
