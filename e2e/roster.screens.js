@@ -81,6 +81,7 @@ test('holiday, leave and a removed shift', async ({ createDriver, openPhone }) =
   await pressButton(page, 'Discard');
 
   await pressButton(page, /Remove shift/);
+  await getButton(page, 'Restore shift').waitFor();
   await captureScreen(page, 'roster-removed-shift');
 });
 
