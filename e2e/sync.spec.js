@@ -15,8 +15,9 @@ async function editTuesdayOffline(page) {
   await pressButton(page, 'Edit times');
   await fillField(page, 'Sign off', '1900');
   await pressButton(page, 'Save shift');
-  await expect(getVisibleText(page, '06:05 – 19:00').last()).toBeVisible();
+  await expect(getButton(page, 'Edit times')).toBeVisible();
   await pressButton(page, 'Back');
+  await expect(getButton(page, /^Tue 12 Jan, 06:05 – 19:00/)).toBeVisible();
 }
 
 async function listServerSignOffs(user) {
