@@ -1,8 +1,10 @@
 """The JWT that names a server-side session."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
+from typing import Any
 from uuid import UUID
 
 import jwt
@@ -12,6 +14,7 @@ from dutyline.errors import ApiError
 
 ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=90)
+VERIFIED_TOKEN_CACHE_SIZE = 10_000
 
 
 @dataclass(frozen=True)
@@ -44,11 +47,17 @@ def encode_token(claims: TokenClaims, lifetime: timedelta = TOKEN_LIFETIME) -> s
     return jwt.encode(payload, get_signing_key(), ALGORITHM)
 
 
-def decode_token(token: str) -> TokenClaims:
-    """Verify the signature. The caller checks expiry, since a deleted account outranks it."""
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def read_verified_payload(token: str) -> Mapping[str, Any]:
+    """Only the signature check is cached. Expiry and the session are checked on every request."""
     try:
-        payload = jwt.decode(token, get_signing_key(), [ALGORITHM], options={"verify_exp": False})
+        return jwt.decode(token, get_signing_key(), [ALGORITHM], options={"verify_exp": False})
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError from error
+
+
+def decode_token(token: str) -> TokenClaims:
+    """Verify the signature. The caller checks expiry, since a deleted account outranks it."""
+    payload = read_verified_payload(token)
     is_expired = payload["exp"] <= datetime.now(UTC).timestamp()
     return TokenClaims(UUID(payload["sub"]), UUID(payload["sid"]), payload["role"], is_expired)
