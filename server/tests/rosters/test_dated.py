@@ -2,7 +2,9 @@ from datetime import date
 
 import pytest
 
-from tests.rosters.tables import create_section, get_reasons, parse_sections, parse_table
+from tests.rosters.tables import create_section, get_reasons, get_times, parse_sections, parse_table
+
+WEEKDAYS = "Mon|Tue|Wed|Thu|Fri|Sat|Sun"
 
 
 def parse_dates(*texts, heading=None):
@@ -96,3 +98,56 @@ def test_total_under_the_dates_is_not_part_of_a_date():
     ).rows
 
     assert [row.needs_review for row in rows] == [False, False]
+
+
+def test_calendar_whose_dates_are_not_level():
+    shift = "05:30-13:30\nMeal 10:00-10:30\nRt 370"
+    cells = [f"{day} Mar\n{shift if day % 2 else 'RDO'}" for day in range(1, 15)]
+
+    rows = parse_table(
+        WEEKDAYS, "|".join(cells[:7]), "|".join(cells[7:]), vertical_alignment="middle"
+    ).rows
+
+    assert [(row.date.day, row.sign_on, row.needs_review) for row in rows] == [
+        (day, "05:30" if day % 2 else None, False) for day in range(1, 15)
+    ]
+
+
+def test_calendar_that_starts_late_in_the_week():
+    cells = [""] * 5 + [f"{day} May\n05:30-13:30" for day in range(1, 10)]
+
+    rows = parse_table(WEEKDAYS, "|".join(cells[:7]), "|".join(cells[7:])).rows
+
+    assert [row.date for row in rows] == [date(2027, 5, day) for day in range(1, 10)]
+
+
+def test_date_missing_from_a_calendar_is_flagged():
+    sections = [
+        create_section("|".join(f"{day} Feb" for day in days), "|".join(["0530-1330"] * 4))
+        for days in ([1, 2, 3, 4], [8, 9, 11, 12])
+    ]
+
+    rows = parse_sections(*sections).rows
+
+    assert date(2027, 2, 10) in [row.date for row in rows if row.needs_review]
+
+
+@pytest.mark.parametrize("header", ["Start|Finish|Hours", "Start date/time|End date/time|Duty"])
+@pytest.mark.parametrize("spelling", ["0{}/03/2027", "2027-03-0{}", "{} Mar 2027", "{} Mar"])
+def test_date_inside_each_time(header, spelling):
+    first, second, third = (spelling.format(day) for day in (1, 2, 3))
+
+    rows = parse_table(
+        header, f"{first} 05:30|{first} 13:30|8", f"{second} 17:00|{third} 01:00|8"
+    ).rows
+
+    assert [(row.date, get_times(row), row.needs_review) for row in rows] == [
+        (date(2027, 3, 1), "05:30 13:30", False),
+        (date(2027, 3, 2), "17:00 01:00", False),
+    ]
+
+
+def test_sign_off_with_a_contradictory_date_is_flagged():
+    row = parse_table("Start|Finish", "01/03/2027 05:30|02/03/2027 13:30").rows[0]
+
+    assert get_reasons(row) == [("sign_off", "unreadable", "02/03/2027 13:30")]

@@ -5,10 +5,12 @@ The stages, in order, each with the modules that it uses:
 1. `pages` turns characters into lines of text: `words`, `drawings`, `lines`, `rulers`.
 2. `headers` finds each table's columns: `titles`, `header_columns`, `untitled_columns`.
    `vocabulary`, `role_assignment` and `inference` decide which of the `roles` each one has.
-3. `tables` turns the lines under a header into cells: `captions`, `columns`, `rows`, `cells`.
-4. `entries` turns cells into each day's values: `reshaping`, `values`, `free_text`, `tokens`,
-   `lengths`, `unexplained_times`, `times`, `dates`, `codes`, `locations`.
-5. `roster` checks and arranges the days: `duties`, `shifts`, `roster_lines`, `rotations`, `dated`.
+3. `tables` turns the lines under a header into cells: `captions`, `columns`, `rows`, `cells`,
+   `calendars`.
+4. `entries` turns cells into each day's values: `reshaping`, `dated_times`, `values`, `free_text`,
+   `tokens`, `lengths`, `unexplained_times`, `times`, `dates`, `codes`, `locations`.
+5. `roster` checks and arranges the days: `duties`, `clock_format`, `shifts`, `roster_lines`,
+   `rotations`, `dated`.
 """
 
 from dutyline.rosters.parser.errors import RosterParseError

@@ -111,9 +111,10 @@ def is_dated(entries: list[RowEntry]) -> bool:
     return dated_count * 2 > len(entries) and shared_count * 2 <= len(labels_by_date)
 
 
-def add_skipped_dates(days: dict[date, DayValues]) -> None:
+def add_skipped_dates(days: dict[date, DayValues], is_calendar: bool) -> None:
     """Add, flagged, the dates in a short gap of a roster that otherwise lists its days off."""
-    if not any(values.day_code in ("RDO", "OFF") for values in days.values()):
+    lists_days_off = any(values.day_code in ("RDO", "OFF") for values in days.values())
+    if not lists_days_off and not is_calendar:
         return
     listed_weekdays = {day.weekday() for day in days}
     for day, next_day in pairwise(sorted(days)):
@@ -133,7 +134,7 @@ def collect_dated_days(entries: list[RowEntry], captions: list[str]) -> dict[dat
             merge_days(days[resolved], day.values)
         else:
             days[resolved] = day.values
-    add_skipped_dates(days)
+    add_skipped_dates(days, is_calendar=any(entry.is_grid for entry in entries))
     return days
 
 

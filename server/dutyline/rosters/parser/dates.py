@@ -3,6 +3,8 @@
 import re
 from typing import NamedTuple
 
+from dutyline.rosters.parser.times import ANY_TIME
+
 WEEKDAY_PREFIXES = ["mo", "tu", "we", "th", "fr", "sa", "su"]
 WEEKDAY_INITIALS = "MTWTFSS"
 MONTH_PREFIXES = [
@@ -41,6 +43,10 @@ DATE_PATTERNS = [(re.compile(source, re.IGNORECASE), order) for source, order in
 ANY_DATE_PATTERN = re.compile(DATE, re.IGNORECASE)
 WEEKDAY_PATTERN = re.compile(rf"\b{WEEKDAY}", re.IGNORECASE)
 WEEKDAY_WITH_DATE = re.compile(rf"\b{WEEKDAY}[\s,.]*(?:the\s)?{DATE}", re.IGNORECASE)
+DATED_TIME_PATTERN = re.compile(
+    rf"(?P<date>(?:{WEEKDAY}[\s,.]*)?{DATE})(?:,?\s+(?:at\s)?|T)(?P<time>{ANY_TIME})",
+    re.IGNORECASE,
+)
 WEEKDAY_RANGE = re.compile(
     rf"\b({WEEKDAY}|m)\.?\s*(?:-|to|thru|through)\s*({WEEKDAY}|f\b)", re.IGNORECASE
 )

@@ -6,6 +6,7 @@ from itertools import pairwise
 
 from dutyline.rosters.parser.codes import DOUBT_PATTERN, SPARE, is_placeholder, parse_day_code
 from dutyline.rosters.parser.lengths import encloses, get_length, is_duration_of, is_plausible_shift
+from dutyline.rosters.parser.locations import may_be_name
 from dutyline.rosters.parser.shifts import DayValues, Span
 from dutyline.rosters.parser.times import parse_time
 from dutyline.rosters.parser.tokens import TOKEN_PATTERN, split_routes
@@ -93,6 +94,8 @@ class FreeTextReader:
             )
             end = token["end"] or token["compact_end"] or token["valid_end"] or token["damaged_end"]
             self.add_span(start.strip(), end)
+            if self.open_break and not self.has_only_breaks:
+                self.open_break.may_be_name = may_be_name(token.string[token.end() :])
             # Valid times in two formats, or on two lines, may be a duty number and half of a range.
             if kind == "damaged_range" and get_length(start.strip(), end) is not None:
                 self.values.flag("day", "unreadable", text)

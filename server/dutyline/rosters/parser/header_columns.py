@@ -15,6 +15,7 @@ from dutyline.rosters.parser.titles import (
     GroupPhrase,
     find_day_phrases,
     find_group_phrases,
+    find_numbered_days,
     get_titles,
 )
 from dutyline.rosters.parser.vocabulary import find_role
@@ -134,7 +135,7 @@ def build_group_columns(titles: list[GroupPhrase], columns: list[Column]) -> lis
     return columns
 
 
-def build_plain_columns(columns: list[Column]) -> list[Column] | None:
+def build_plain_columns(columns: list[Column], has_dated_times: bool) -> list[Column] | None:
     assign_roles(columns)
     roles = {column.role for column in columns}
     # Labels in a grid's wrapped cells, such as "Shift" and "Hrs", repeat across the days.
@@ -144,11 +145,15 @@ def build_plain_columns(columns: list[Column]) -> list[Column] | None:
         and len(roles - UNREAD_ROLES) >= 2
         and (len(columns) > 2 or Role.DUTY in roles)
     )
-    return columns if roles & KEY_ROLES and has_values else None
+    has_key = bool(roles & KEY_ROLES) or (has_dated_times and Role.START in roles)
+    return columns if has_key and has_values else None
 
 
-def build_columns(lines: list[TextLine]) -> list[Column] | None:
-    """Return the columns that the header lines describe, or None if they head no roster table."""
+def build_columns(lines: list[TextLine], has_dated_times: bool = False) -> list[Column] | None:
+    """Return the columns that the header lines describe, or None if they head no roster table.
+
+    `has_dated_times` says that the times below include their dates, so no day column is needed.
+    """
     day_lines = []
     group_phrases: list[GroupPhrase] = []
     titles = []
@@ -163,13 +168,17 @@ def build_columns(lines: list[TextLine]) -> list[Column] | None:
             day_titles = [phrase for phrase, _ in day_phrases]
             phrases = [phrase for phrase in phrases if phrase not in day_titles]
         titles += phrases
-    if day_lines:
+    days = combine_day_lines(day_lines) if day_lines else find_numbered_days(titles)
+    if days:
+        day_titles = [phrase for phrase, _ in days + find_numbered_days(titles)]
         titles = [
             title
             for title in titles
-            if not title.text.isdecimal() and not WEEK_GROUP_PATTERN.fullmatch(title.text)
+            if title not in day_titles
+            and not title.text.isdecimal()
+            and not WEEK_GROUP_PATTERN.fullmatch(title.text)
         ]
-        return build_grid_columns(combine_day_lines(day_lines), stack_titles(titles))
+        return build_grid_columns(days, stack_titles(titles))
     if group_phrases:
         return build_group_columns(group_phrases, stack_titles(titles))
-    return build_plain_columns(stack_titles(titles))
+    return build_plain_columns(stack_titles(titles), has_dated_times)

@@ -6,11 +6,16 @@ from itertools import pairwise
 
 from dutyline.rosters.parser.captions import is_table_heading
 from dutyline.rosters.parser.codes import parse_day_code
-from dutyline.rosters.parser.dates import parse_day_name
+from dutyline.rosters.parser.dates import DATED_TIME_PATTERN, parse_day_name
 from dutyline.rosters.parser.header_columns import build_columns
 from dutyline.rosters.parser.lines import Phrase, TextLine
 from dutyline.rosters.parser.roles import TIME_ROLES, Column, Role
-from dutyline.rosters.parser.titles import find_day_phrases, find_group_phrases, get_titles
+from dutyline.rosters.parser.titles import (
+    find_day_phrases,
+    find_group_phrases,
+    find_numbered_days,
+    get_titles,
+)
 from dutyline.rosters.parser.vocabulary import find_role, is_header_phrase
 
 # The space between a header's tiers and within a wrapped title, as fractions of the line height.
@@ -61,7 +66,7 @@ def count_titles(line: TextLine) -> int:
     if any(VALUE_PATTERN.search(phrase.text) for phrase in line.phrases):
         return 0
     phrases = get_titles(line)
-    if day_phrases := find_day_phrases(phrases):
+    if day_phrases := find_day_phrases(phrases) or find_numbered_days(phrases):
         return len(day_phrases)
     if phrases[0].text.isdecimal() or any(parse_day_name(phrase.text) for phrase in phrases):
         return 0
@@ -137,7 +142,8 @@ def is_upper_tier(line: TextLine, lower: TextLine) -> bool:
         is_header_phrase(title.text) and find_role(title.text) in GROUP_ROLES for title in titles
     )
     has_groups = has_groups and (len(titles) > 1 or line.left > lower.left + 3 * line.height)
-    is_tier = has_groups or find_day_phrases(titles) or find_group_phrases(line.phrases)
+    day_titles = find_day_phrases(titles) or find_numbered_days(titles)
+    is_tier = has_groups or day_titles or find_group_phrases(line.phrases)
     return bool(is_tier) and are_adjacent(line, lower, MAX_TIER_GAP)
 
 
@@ -158,6 +164,7 @@ def find_headers(lines: list[TextLine]) -> list[Header]:
         is_inside_row = (
             start > 0 and lines[start].top < lines[start - 1].bottom - lines[start].height / 4
         )
-        if not is_inside_row and (columns := build_columns(lines[start:end])):
+        has_dated_times = any(DATED_TIME_PATTERN.search(line.text) for line in lines[end : end + 3])
+        if not is_inside_row and (columns := build_columns(lines[start:end], has_dated_times)):
             headers.append(Header(columns, start, end))
     return headers

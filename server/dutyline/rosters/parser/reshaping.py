@@ -4,6 +4,7 @@ from dataclasses import replace
 from itertools import pairwise
 
 from dutyline.rosters.parser.cells import Cell
+from dutyline.rosters.parser.dated_times import extract_dates
 from dutyline.rosters.parser.dates import WEEKDAY_INITIALS, WEEKDAY_PREFIXES
 from dutyline.rosters.parser.roles import Column, Role
 from dutyline.rosters.parser.tables import Row, Table
@@ -110,4 +111,5 @@ def reshape_tables(tables: list[Table]) -> list[Table]:
     for table in tables:
         expand_ditto_marks(table)
     expand_weekday_initials(tables)
-    return [unpivot_groups(panel) for table in tables for panel in split_panels(table)]
+    panels = [panel for table in tables for panel in split_panels(table)]
+    return [extract_dates(unpivot_groups(panel)) for panel in panels]

@@ -4,6 +4,7 @@ from calendar import SATURDAY
 from math import ceil
 from typing import Any
 
+from dutyline.rosters.parser.clock_format import flag_ambiguous_times
 from dutyline.rosters.parser.codes import find_legend_codes
 from dutyline.rosters.parser.dated import collect_dated_days, fill_weekdays_from_dates, is_dated
 from dutyline.rosters.parser.duties import DutyIndex, apply_duty, index_duties, is_duty_entry
@@ -11,7 +12,7 @@ from dutyline.rosters.parser.entries import RowEntry, read_entries
 from dutyline.rosters.parser.errors import RosterParseError
 from dutyline.rosters.parser.locations import find_depot_names
 from dutyline.rosters.parser.result import ParsedRotation, ParsedRow, ParseResult, ReviewReason
-from dutyline.rosters.parser.roster_lines import RosterLine, group_lines
+from dutyline.rosters.parser.roster_lines import RosterLine, fill_numbered_days, group_lines
 from dutyline.rosters.parser.rotations import count_lines, find_stated_ranges, split_rotations
 from dutyline.rosters.parser.shifts import DayValues, resolve_shift
 from dutyline.rosters.parser.tables import Table
@@ -19,6 +20,7 @@ from dutyline.rosters.parser.tables import Table
 MAX_LINE_COUNT = 500
 MAX_DAYS_PER_LINE = 14
 MAX_UNREADABLE_SHARE = 0.35
+MAX_POSSIBLE_NAME_SHARE = 0.8
 # Blank days that are rarer than this, relative to coded days off, are omissions.
 MIN_BLANK_DAY_OFF_RATIO = 0.12
 
@@ -47,7 +49,16 @@ def resolve_depot_names(entries: list[RowEntry], depot_names: set[str]) -> None:
             values.break_location = "Depot"
         for span in values.spans:
             if span.location.lower() in depot_names:
-                span.location = "Depot"
+                span.location, span.may_be_name = "Depot", False
+
+
+def discard_names(days: list[DayValues]) -> None:
+    """Drop the possible names after meals, unless other meals show that locations are printed."""
+    meals = [span for values in days for span in values.spans if span.location]
+    if sum(meal.may_be_name for meal in meals) > MAX_POSSIBLE_NAME_SHARE * len(meals):
+        for meal in meals:
+            if meal.may_be_name:
+                meal.location = ""
 
 
 def apply_legend(days: list[DayValues], legend_codes: dict[str, str]) -> None:
@@ -108,6 +119,7 @@ def build_rotating_roster(
     entries: list[RowEntry], duties: DutyIndex, captions: list[str]
 ) -> ParseResult:
     fill_weekdays_from_dates(entries, captions)
+    fill_numbered_days(entries, captions)
     lines, first_weekday = group_lines(entries)
     if len(lines) > MAX_LINE_COUNT:
         raise RosterParseError("too_large")
@@ -151,6 +163,9 @@ def build_dated_roster(
 def build_roster(tables: list[Table], captions: list[str]) -> ParseResult:
     all_entries = read_entries(tables)
     resolve_depot_names(all_entries, find_depot_names(captions))
+    all_days = [day.values for entry in all_entries for day in entry.days]
+    discard_names(all_days)
+    flag_ambiguous_times(all_days)
     has_lines = any(entry.is_grid or entry.label for entry in all_entries)
     duties = index_duties([entry for entry in all_entries if is_duty_entry(entry, has_lines)])
     entries = [entry for entry in all_entries if not is_duty_entry(entry, has_lines)]

@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 from itertools import groupby, pairwise
 
 from dutyline.rosters.parser.captions import HEADING_PATTERN, LINE_HEADING_PATTERN
+from dutyline.rosters.parser.dates import WEEKDAY, get_weekday
 from dutyline.rosters.parser.entries import RowEntry, get_next_label
 from dutyline.rosters.parser.roles import Role
 from dutyline.rosters.parser.shifts import DayValues
@@ -12,6 +13,10 @@ from dutyline.rosters.parser.values import merge_days
 
 LATER_WEEK_PATTERN = re.compile(
     r"\b(?:(?:week|wk)\s?(?:2|b|two)|(?:second|2nd)\sweek)\b", re.IGNORECASE
+)
+FIRST_DAY_PATTERN = re.compile(
+    rf"\b(?:day (?:1|one)|weeks? (?:start|begin|commenc)\w*)(?: is| on)?(?: a)?[ :=(-]+({WEEKDAY})",
+    re.IGNORECASE,
 )
 
 
@@ -34,6 +39,17 @@ class RosterLine:
 
 def has_role(entry: RowEntry, role: Role) -> bool:
     return any(column.role is role for column in entry.table.columns)
+
+
+def fill_numbered_days(entries: list[RowEntry], captions: list[str]) -> None:
+    """Give "Day 1" the weekday that a caption states, as in "Day 1 is Sunday"."""
+    match = FIRST_DAY_PATTERN.search("\n".join(captions))
+    if match is None:
+        return
+    for entry in entries:
+        if entry.is_grid and all(day.weekday is None for day in entry.days):
+            for weekday, day in enumerate(entry.days, start=get_weekday(match[1])):
+                day.weekday = weekday % 7
 
 
 def fill_weekdays(entries: list[RowEntry]) -> None:

@@ -61,6 +61,8 @@ def find_key_column(columns: list[Column]) -> int | None:
     roles = [column.role if column.day_number is None else None for column in columns]
     if not is_grid and Role.DAY in roles and Role.LINE in roles:
         return roles.index(Role.DAY)
+    if not is_grid and Role.LINE not in roles:
+        key_roles.append(Role.START)  # It may hold the date, as in "01/03/2027 05:30".
     return next((roles.index(role) for role in key_roles if role in roles), None)
 
 

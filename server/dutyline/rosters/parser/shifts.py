@@ -30,6 +30,8 @@ class Span:
     end: str
     is_break: bool = False
     location: str = ""
+    # The words in `location` could instead be a driver's name.
+    may_be_name: bool = False
 
     @property
     def text(self) -> str:

@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 from functools import cached_property
 from itertools import pairwise
 
+from dutyline.rosters.parser.calendars import CALENDAR_ROLES, CalendarDay, CalendarReader
 from dutyline.rosters.parser.captions import LINE_HEADING_PATTERN, is_caption, is_table_heading
 from dutyline.rosters.parser.cells import Cell, create_row_cells, merge_vertically, split_line
 from dutyline.rosters.parser.codes import ROUTE_LABEL, parse_day_code
@@ -68,6 +69,7 @@ class TableReader:
     spacing: Spacing = field(default_factory=Spacing)
     pending_captions: list[str] = field(default_factory=list)
     page_has_rows: bool = False
+    calendar_reader: CalendarReader = field(default_factory=CalendarReader)
 
     def read_page(self, page: Page) -> None:
         # A page break may separate a heading from its table.
@@ -76,11 +78,22 @@ class TableReader:
         if page.is_first:
             self.document_index += 1
             self.columns, self.header_edges, self.pending_captions = [], [], []
+        calendar_days, calendar_captions = self.calendar_reader.read_page(page)
+        if calendar_days:
+            self.add_calendar(calendar_days, calendar_captions)
+            return
         headers = find_headers(page.lines)
         starts = [header.start_index for header in headers] + [len(page.lines)]
         self.continue_table(page, page.lines[: starts[0]])
         for header, end_index in zip(headers, starts[1:], strict=True):
             self.start_table(page, header.columns, page.lines[header.end_index : end_index])
+
+    def add_calendar(self, days: list[CalendarDay], captions: list[str]) -> None:
+        columns = [Column(0, 0, 0, 0, "", role) for role in CALENDAR_ROLES]
+        rows = [Row(day.get_cells(), [], is_first_on_page=False) for day in days]
+        self.tables.append(Table(columns, self.document_index, rows))
+        self.captions += captions
+        self.columns, self.header_edges = [], []
 
     def start_table(self, page: Page, columns: list[Column], lines: list[TextLine]) -> None:
         if self.header_edges == get_edges(columns):

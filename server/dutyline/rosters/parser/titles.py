@@ -27,6 +27,7 @@ SEPARATE_TITLES = re.compile(
     r"|(?:finish|off) (?:start|routes?|spread|paid|total)",
     re.IGNORECASE,
 )
+DAY_TITLE = re.compile(r"day ?(\d\d?)", re.IGNORECASE)
 
 DayPhrase = tuple[Phrase, DayName]
 GroupPhrase = tuple[Phrase, ColumnGroup]
@@ -53,7 +54,23 @@ def find_day_phrases(phrases: list[Phrase]) -> list[DayPhrase]:
         weekdays = enumerate(initials, start=first_weekday)
         return [(phrase, DayName(weekday % 7, None)) for weekday, phrase in weekdays]
     days = [(phrase, name) for phrase in phrases if (name := parse_day_name(phrase.text))]
-    return days if len({name for _, name in days}) >= MIN_DAY_COLUMN_COUNT else []
+    names = list(dict.fromkeys(name for _, name in days))
+    return days if len(names) >= MIN_DAY_COLUMN_COUNT and are_day_titles(names) else []
+
+
+def are_day_titles(names: list[DayName]) -> bool:
+    """Tell dates, which are mostly consecutive, from duty numbers such as "7/12"."""
+    days = [name.date.day for name in names if name.date and name.weekday is None]
+    return sum(b == a + 1 for a, b in pairwise(days)) * 2 >= len(days) - 1
+
+
+def find_numbered_days(phrases: list[Phrase]) -> list[DayPhrase]:
+    """Return the titles "Day 1", "Day 2" and so on, if they cover whole weeks."""
+    matches = [(phrase, match) for phrase in phrases if (match := DAY_TITLE.fullmatch(phrase.text))]
+    numbers = [int(match[1]) for _, match in matches]
+    if len(numbers) % 7 or any(b != a + 1 for a, b in pairwise(numbers)):
+        return []
+    return [(phrase, DayName(None, None)) for phrase, _ in matches]
 
 
 def find_line_phrases(phrases: list[Phrase]) -> list[GroupPhrase]:

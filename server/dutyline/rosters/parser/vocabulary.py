@@ -36,6 +36,8 @@ def compile_terms(*terms: str) -> re.Pattern[str]:
 
 # The first match wins, so the more specific titles come first.
 ROLE_PATTERNS = [
+    (Role.START, compile_terms(START, r"date(?: and)? ?time")),
+    (Role.FINISH, compile_terms(FINISH, r"date(?: and)? ?time")),
     (
         Role.DATE,
         compile_terms(r"dates?|when|w [ce]|(?:week|wk) (?:(?:start|commenc|beginn|end)\w*|of$)"),

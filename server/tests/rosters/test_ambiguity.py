@@ -1,0 +1,66 @@
+"""Text that has two readings, which only the rest of the roster can decide between."""
+
+import pytest
+
+from tests.rosters.tables import (
+    WEEK_HEADER,
+    create_section,
+    get_reasons,
+    parse_grid_cell,
+    parse_sections,
+    parse_table,
+)
+
+NUMBERED_HEADER = "Line|" + "|".join(f"Day {number}" for number in range(1, 8))
+WORKING_LINE = "1" + "|05:30-13:30" * 7
+
+
+@pytest.mark.parametrize("other_shift", ["5.30am-1.30pm", "5.30-1.30"])
+def test_time_without_am_or_pm_is_flagged_on_the_12_hour_clock(other_shift):
+    row = parse_table(WEEK_HEADER, f"1|2.00-10.00|{other_shift}|{other_shift}" + "|RDO" * 4).rows[0]
+
+    assert get_reasons(row) == [("sign_on", "unreadable", "2.00-10.00")]
+
+
+def test_time_without_am_or_pm_is_accepted_on_the_24_hour_clock():
+    row = parse_grid_cell("2.00-10.00")
+
+    assert (row.sign_on, row.needs_review) == ("02:00", False)
+
+
+@pytest.mark.parametrize("name", ["\nSAMPLE", " Sample T", " T. Sample"])
+def test_name_after_a_meal_is_not_its_location(name):
+    row = parse_grid_cell(f"05:30-13:30\nMeal 10:00-10:30{name}")
+
+    assert not row.breaks[0].outside_depot
+
+
+def test_word_under_a_meal_is_its_location_when_other_meals_have_one():
+    shift = "05:30-13:30\nMeal 10:00-10:30"
+
+    row = parse_table(WEEK_HEADER, f"1|{shift}\nBondi|{shift}\nDepot" + "|RDO" * 5).rows[0]
+
+    assert row.breaks[0].outside_depot
+
+
+@pytest.mark.parametrize("heading", ["Day 1 is Sunday", "Day 1 = Sun", "Week starts on Sunday"])
+def test_numbered_days_start_on_the_stated_weekday(heading):
+    result = parse_sections(create_section(NUMBERED_HEADER, WORKING_LINE, heading=heading))
+
+    assert result.first_weekday == 6
+    assert [(row.sign_on, row.needs_review) for row in result.rows] == [("05:30", False)] * 7
+
+
+def test_numbered_days_without_a_stated_weekday_are_flagged():
+    rows = parse_table(NUMBERED_HEADER, WORKING_LINE).rows
+
+    assert [(row.sign_on, row.needs_review) for row in rows] == [("05:30", True)] * 7
+
+
+def test_duty_numbers_that_look_like_dates_are_not_a_header():
+    grid = create_section(WEEK_HEADER, "1" + "|7/11" * 7, "2|7/10|7/11|7/12" + "|RDO" * 4)
+    duties = create_section("Duty|On|Off", *[f"7/{number}|05:30|13:30" for number in (10, 11, 12)])
+
+    rows = parse_sections(grid, duties).rows
+
+    assert [row.duty_number for row in rows[7:10]] == ["7/10", "7/11", "7/12"]
