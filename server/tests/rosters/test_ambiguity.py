@@ -6,6 +6,7 @@ from tests.rosters.tables import (
     WEEK_HEADER,
     create_section,
     get_reasons,
+    get_times,
     parse_grid_cell,
     parse_sections,
     parse_table,
@@ -64,3 +65,45 @@ def test_duty_numbers_that_look_like_dates_are_not_a_header():
     rows = parse_sections(grid, duties).rows
 
     assert [row.duty_number for row in rows[7:10]] == ["7/10", "7/11", "7/12"]
+
+
+def test_rest_before_a_range_is_a_break_and_not_a_day_off():
+    row = parse_grid_cell("05:30-13:30\nRest 10:00-10:30")
+
+    assert (get_times(row), row.needs_review) == ("05:30 10:00 10:30 13:30", False)
+
+
+def test_piece_column_of_numbers_is_the_duty():
+    row = parse_table("Line|Day|Piece|Start|Finish", "1|Mon|1487|05:30|13:30").rows[0]
+
+    assert row.duty_number == "1487"
+
+
+def test_meal_stop_column_of_places_is_the_location():
+    rows = parse_table(
+        "Line|Day|On|Meal from|Meal to|Meal stop|Off",
+        "1|Mon|05:30|10:00|10:30|Depot|13:30",
+        "1|Tue|05:30|10:00|10:30|Bondi|13:30",
+    ).rows
+
+    assert [row.breaks[0].outside_depot for row in rows[:2]] == [False, True]
+
+
+def test_unknown_first_column_of_numbers_makes_a_duty_table():
+    grid = create_section(WEEK_HEADER, "1" + "|101" * 7)
+    duties = create_section("Docket|Start|Finish", "101|05:30|13:30")
+
+    assert [row.sign_on for row in parse_sections(grid, duties).rows] == ["05:30"] * 7
+
+
+def test_table_of_times_without_days_or_duties_is_ignored():
+    grid = create_section(WEEK_HEADER, WORKING_LINE)
+    office_hours = create_section("Counter|From|To", "Cashier|06:00|18:00")
+
+    assert len(parse_sections(grid, office_hours).rows) == 7
+
+
+def test_day_off_under_an_unknown_day_title_is_not_a_heading():
+    rows = parse_table("Line|Wkday|Duty|Start|Finish", "1|Mon|101|05:30|13:30", "|Tue|Spare").rows
+
+    assert (rows[1].day_code, rows[1].needs_review) == ("SPARE", False)

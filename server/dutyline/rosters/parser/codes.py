@@ -18,7 +18,10 @@ CODE_PATTERNS = {
 CODE_PATTERN = re.compile(
     "|".join(f"(?P<{code}>{source})" for code, source in CODE_PATTERNS.items())
 )
-ROUTE_LABEL = re.compile(r"\b(?:routes?|rtes?|rts?|svc|via)(?![a-z])[.:]*", re.IGNORECASE)
+ROUTE_LABEL = re.compile(
+    r"\b(?:(?:routes?|rtes?|rts?|svcs?|via)(?![a-z])|(?:services?|r/)(?=[.:\s]*[a-z]?\d))[.:]*",
+    re.IGNORECASE,
+)
 PUNCTUATION = re.compile(r"[\s./()*:-]")
 PLACEHOLDER = re.compile(r"[\s.:/*_•·-]*|n/?a|nil|none", re.IGNORECASE)
 LEGEND_ENTRY = re.compile(r"([A-Z/]{1,5}) ?= ?([A-Za-z ]+?)(?=[,;.]|  |$| \S+ ?=)")

@@ -36,6 +36,7 @@ DATE_SPELLINGS = [
     (rf"{DAY}[-/\s.]*(?:of\s)?({MONTH})\.?(?:[-/\s,']*{YEAR})?", (1, 2, 3)),
     (rf"({MONTH})\.?\s{DAY}(?:[\s,]+(\d{{4}}))?", (2, 1, 3)),
     (r"(\d{1,2})/(\d{1,2})()", (1, 2, 3)),
+    (r"([0-3]\d)-(0[1-9]|1[0-2])()", (1, 2, 3)),
 ]
 DATE = "(?:{})".format("|".join(source for source, _ in DATE_SPELLINGS))
 

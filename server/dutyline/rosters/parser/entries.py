@@ -15,7 +15,7 @@ from dutyline.rosters.parser.dates import (
 )
 from dutyline.rosters.parser.locations import expand_yes_or_no
 from dutyline.rosters.parser.reshaping import reshape_tables
-from dutyline.rosters.parser.roles import VALUE_ROLES, Column, Role
+from dutyline.rosters.parser.roles import KEY_ROLES, VALUE_ROLES, Column, Role
 from dutyline.rosters.parser.shifts import DayValues
 from dutyline.rosters.parser.tables import Row, Table
 from dutyline.rosters.parser.unexplained_times import flag_unexplained_times
@@ -144,9 +144,14 @@ def get_next_label(label: str) -> str:
     return str(int(label) + 1) if label.isdecimal() else f"{label}+"
 
 
+def has_key_column(table: Table) -> bool:
+    """Tell a roster or duty table from another table of times, such as the office's hours."""
+    return table.is_grid or any(column.role in KEY_ROLES for column in table.columns)
+
+
 def read_entries(tables: list[Table]) -> list[RowEntry]:
     entries: list[RowEntry] = []
-    for table in reshape_tables(tables):
+    for table in filter(has_key_column, reshape_tables(tables)):
         texts = [
             cell.text
             for row in table.rows

@@ -8,7 +8,7 @@ from operator import attrgetter, itemgetter
 from dutyline.rosters.parser.dates import DayName
 from dutyline.rosters.parser.lines import Phrase, TextLine
 from dutyline.rosters.parser.role_assignment import assign_roles
-from dutyline.rosters.parser.roles import TIME_ROLES, Column, Role, has_line_columns
+from dutyline.rosters.parser.roles import KEY_ROLES, TIME_ROLES, Column, Role, has_line_columns
 from dutyline.rosters.parser.titles import (
     CORNER_ROLES,
     DayPhrase,
@@ -20,7 +20,6 @@ from dutyline.rosters.parser.titles import (
 )
 from dutyline.rosters.parser.vocabulary import find_role
 
-KEY_ROLES = {Role.DAY, Role.DATE, Role.DUTY, Role.LINE}
 UNREAD_ROLES = {Role.OTHER, Role.UNKNOWN, Role.NAME, Role.NOTES}
 
 WEEK_GROUP_PATTERN = re.compile(r"(?:week|wk)\s?(?:\d|[ab]|one|two)\b.*", re.IGNORECASE)
@@ -145,7 +144,12 @@ def build_plain_columns(columns: list[Column], has_dated_times: bool) -> list[Co
         and len(roles - UNREAD_ROLES) >= 2
         and (len(columns) > 2 or Role.DUTY in roles)
     )
-    has_key = bool(roles & KEY_ROLES) or (has_dated_times and Role.START in roles)
+    # The values under an unknown first title may prove to be days or duty numbers.
+    may_have_key = has_dated_times or any(
+        column.role in (Role.UNKNOWN, Role.SHIFT) for column in columns[:1]
+    )
+    has_time_pair = has_distinct_titles and {Role.START, Role.FINISH} <= roles
+    has_key = bool(roles & KEY_ROLES) or (may_have_key and has_time_pair)
     return columns if has_key and has_values else None
 
 

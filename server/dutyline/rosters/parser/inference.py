@@ -7,7 +7,7 @@ from itertools import groupby
 from dutyline.rosters.parser.codes import is_placeholder, parse_day_code
 from dutyline.rosters.parser.dates import find_weekdays, parse_day_name
 from dutyline.rosters.parser.locations import DEPOT_PATTERN
-from dutyline.rosters.parser.roles import TIME_ROLES, Column, Role, has_day_columns
+from dutyline.rosters.parser.roles import KEY_ROLES, TIME_ROLES, Column, Role, has_day_columns
 from dutyline.rosters.parser.rows import BodyLine
 from dutyline.rosters.parser.times import (
     CLOCK_TIME_PATTERN,
@@ -79,7 +79,7 @@ def infer_range_roles(columns: list[ColumnTexts]) -> None:
     for column, texts in columns:
         has_ranges = is_mostly(texts, TIME_RANGE_PATTERN.match)
         if column.role is Role.SHIFT and {Role.START, Role.FINISH} <= roles and not has_ranges:
-            column.role = Role.DURATION
+            column.role = Role.UNKNOWN if is_mostly(texts, DUTY_NUMBER.fullmatch) else Role.DURATION
         elif column.role is Role.BREAK and are_break_lengths(texts):
             column.role = Role.BREAK_LENGTH
         elif column.role in (Role.DURATION, Role.NOTES) and has_ranges and not roles & TIME_ROLES:
@@ -133,6 +133,15 @@ def infer_line_role(columns: list[ColumnTexts]) -> None:
         first.role = Role.LINE
 
 
+def infer_leading_duty(columns: list[ColumnTexts]) -> None:
+    """Read an unknown first column of numbers as the duty, in a duty table or a grid's day."""
+    first, texts = columns[0]
+    has_key = any(column.role in KEY_ROLES for column, _ in columns)
+    is_unknown = first.role is Role.UNKNOWN and not first.has_unexplained_times
+    if is_unknown and not has_key and is_mostly(texts, DUTY_NUMBER.fullmatch):
+        first.role = Role.DUTY
+
+
 def infer_from_neighbours(columns: list[ColumnTexts]) -> None:
     """Find a duty number between the day and its times, and a location after a meal."""
     for index, (column, texts) in enumerate(columns[1:], start=1):
@@ -143,7 +152,8 @@ def infer_from_neighbours(columns: list[ColumnTexts]) -> None:
         if is_unknown and follows_day and precedes_times and Role.DUTY not in roles:
             column.role = Role.DUTY if is_mostly(texts, DUTY_NUMBER.fullmatch) else column.role
         follows_break = roles[index - 1] in (Role.BREAK, Role.BREAK_FINISH, Role.BREAK_LENGTH)
-        if (is_unknown or column.role is Role.BREAK) and follows_break and are_locations(texts):
+        is_candidate = is_unknown or column.role in (Role.BREAK, Role.BREAK_FINISH)
+        if is_candidate and follows_break and are_locations(texts):
             column.role = Role.BREAK_LOCATION
 
 
@@ -156,6 +166,7 @@ def infer_plain_roles(columns: list[ColumnTexts]) -> None:
         infer_line_role(columns)
     assign_first_match(columns, Role.ROUTES, are_routes)
     assign_first_match(columns, Role.DUTY, are_duties)
+    infer_leading_duty(columns)
     infer_from_neighbours(columns)
 
 
@@ -174,6 +185,7 @@ def infer_sub_column_roles(columns: list[ColumnTexts]) -> None:
     infer_range_roles(pooled)
     infer_start_and_finish(pooled)
     assign_first_match(pooled, Role.DUTY, are_duties)
+    infer_leading_duty(pooled)
     for (first, _), *others in alike_columns:
         for column, _ in others:
             column.role, column.has_unexplained_times = first.role, first.has_unexplained_times

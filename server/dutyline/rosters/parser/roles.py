@@ -62,6 +62,7 @@ class Column(Box):
         return self.day_number is None and self.group is None
 
 
+KEY_ROLES = {Role.DAY, Role.DATE, Role.DUTY, Role.LINE}
 TIME_ROLES = {Role.START, Role.FINISH, Role.SHIFT}
 VALUE_ROLES = TIME_ROLES | {
     Role.DUTY,

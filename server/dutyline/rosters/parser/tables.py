@@ -110,6 +110,8 @@ class TableReader:
             self.columns, [split_line(line, self.columns, self.boundaries) for line in sample]
         )
         self.tables.append(Table(self.columns, self.document_index))
+        # With an inferred day column, a line such as "Tuesday Spare" is no longer a heading.
+        body = [line for line in lines if not is_caption(line, self.columns)]
         self.read_body(page, lines, body)
         # A header with no rows yet, at the foot of a page, gives unreliable boundaries.
         if not self.tables[-1].rows:

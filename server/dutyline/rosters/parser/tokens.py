@@ -25,7 +25,7 @@ TOKEN_SOURCES = {
     r"|(?<=\()\d\d?[:.]\d\d?(?=\))|\d\d?\.\d(?!\w)",
     "break_label": r"(?:meal\sbreak|meals?|break|brk|crib|lunch|tea|m/?b|b/k|unpaid)(?![a-z])"
     r"(?: (?:from|to|start|finish|end)\b)?"
-    rf"|[mb](?=:?\s?{ANY_TIME}{RANGE_SEPARATOR}\d)",
+    rf"|(?:[mb]|rest|split|interval)(?=:?\s?{ANY_TIME}{RANGE_SEPARATOR}\d)",
     "labelled_time": r"(?:(?:sign|book|s)[\s/-]?)?(?:on|off|start|finish|fin|end)[.:\s]*"
     rf"(?P<label_value>{ANY_TIME})(?!{RANGE_SEPARATOR}\d)",
     "prefixed_identifier": rf"(?<!\w)(?!tb[acd]|to-)[a-z]{{1,4}}-(?!0){ROUTE}(?![:.])",

@@ -22,7 +22,7 @@ LINE = r"lines?|ln|row|position|pos|slot|seq|sequence|link line"
 WEEK = r"weeks?|wk"
 DUTY = (
     r"duty|duties|shifts?|runs?|jobs?|turn|diagram|block|board|work|working|dty|roster code|code"
-    r"|assignment|task|tour|card|journal|allocation|schedule"
+    r"|assignment|task|tour|card|journal|allocation|schedule|sched|paddle"
 )
 # The suffix of "Start (24 hr)", which does not make the column a duration.
 CLOCK_UNIT = r"(?: time)?(?: 24)? (?:hrs?|hours?)$"
@@ -74,14 +74,14 @@ ROLE_PATTERNS = [
     (Role.SHIFT, compile_terms(r"times?|pieces?|part|portion|half|spell|leg|am|pm")),
     (Role.NAME, re.compile(rf"(?!.*\b(?:line|duty|shift|day)\b).*\b(?:{NAME})\b")),
     (Role.LINE, compile_terms(LINE)),
-    (Role.DAY, compile_terms(r"days?|weekday|dow")),
+    (Role.DAY, compile_terms(r"days?|weekday|dow|dy")),
     (Role.WEEK, compile_terms(WEEK)),
     (Role.DUTY, compile_terms(DUTY)),
     (Role.ROTATION, compile_terms(r"rotation|roster|rota|link|group|cycle|pattern")),
     (Role.OTHER, compile_terms(r"depot")),
     (Role.LOCATION, compile_terms(LOCATION)),
     (Role.NOTES, compile_terms(r"notes?|remarks?|comments?|status|details")),
-    (Role.LINE, re.compile(r"(?:no|num|number|)$")),
+    (Role.LINE, re.compile(r"(?:no|num|number|ref|)$")),
 ]
 # Words that qualify a title, and so may fill a line of a wrapped header.
 QUALIFIER_PATTERN = re.compile(
