@@ -107,3 +107,63 @@ def test_day_off_under_an_unknown_day_title_is_not_a_heading():
     rows = parse_table("Line|Wkday|Duty|Start|Finish", "1|Mon|101|05:30|13:30", "|Tue|Spare").rows
 
     assert (rows[1].day_code, rows[1].needs_review) == ("SPARE", False)
+
+
+def test_dash_under_a_line_label_continues_the_line():
+    rows = parse_table("Line|Day|On|Off", "4|Mon|05:30|13:30", "-|Tue|05:30|13:30").rows
+
+    assert {row.line_label for row in rows} == {"4"}
+
+
+def test_line_total_is_not_part_of_a_label():
+    rows = parse_table(
+        "Roster line number|Day|On|Off|Paid",
+        "4|Mon|05:30|13:30|8:00",
+        "4|Tue|05:30|13:30|8:00",
+        "Line 4 hours||||16:00",
+        rules="none",
+        vertical_padding=1,
+    ).rows
+
+    assert {row.line_label for row in rows} == {"4"}
+
+
+def test_roster_number_beside_a_line_is_the_duty():
+    rows = parse_table("Line|Day|Roster no|On|Off", "1|Mon|412|05:30|13:30", "1|Tue|RDO").rows
+
+    assert rows[0].duty_number == "412"
+
+
+@pytest.mark.parametrize(
+    "titles",
+    ["Starts at 1|Ends at 1|Starts at 2|Ends at 2", "Attend|Break out|Break back|S/F"],
+)
+def test_time_titles_with_a_second_meaning(titles):
+    row = parse_table(f"Line|Day|{titles}", "1|Mon|05:30|10:00|10:30|13:30").rows[0]
+
+    assert (get_times(row), row.needs_review) == ("05:30 10:00 10:30 13:30", False)
+
+
+@pytest.mark.parametrize(("text", "expected"), [("Off Roster", "OFF"), ("Spare 1", "SPARE")])
+def test_day_code_in_the_duty_column_is_not_a_duty(text, expected):
+    rows = parse_table("Line|Day|Duty|On|Off", "1|Mon|412|05:30|13:30", f"1|Tue|{text}").rows
+
+    assert (rows[1].day_code, rows[1].duty_number) == (expected, None)
+
+
+def test_unknown_titles_between_header_tiers():
+    grid = create_section(
+        "Crew|Mon||Tue||Wed||Elapsed",
+        "|Sign on|Sign off" * 3,
+        "1" + "|05:30|13:30" * 3 + "|24:00",
+        header_count=2,
+        merges=[((0, 0), (0, 1)), ((7, 0), (7, 1))],
+    )
+
+    row = parse_sections(grid, vertical_alignment="middle").rows[0]
+
+    assert (row.line_label, get_times(row), row.needs_review) == ("1", "05:30 13:30", False)
+
+
+def test_long_shift_that_ends_the_next_morning_is_flagged():
+    assert get_reasons(parse_grid_cell("15:56-31:10")) == [("sign_off", "impossible", "31:10")]

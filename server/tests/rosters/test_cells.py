@@ -211,7 +211,15 @@ def test_meal_location(location, expected):
 
 @pytest.mark.parametrize(
     "text",
-    ["Rt 370, M30", "Routes: 370 M30", "Rte 370/M30", "370, M30", "Services 370 M30", "R/ 370 M30"],
+    [
+        "Rt 370, M30",
+        "Routes: 370 M30",
+        "Rte 370/M30",
+        "370, M30",
+        "Services 370 M30",
+        "R/ 370 M30",
+        "Route(s): 370 M30",
+    ],
 )
 def test_grid_cell_routes(text):
     assert parse_grid_cell(f"05:30-13:30\n{text}").routes == ["370", "M30"]

@@ -17,7 +17,7 @@ def parse_dates(*texts, heading=None):
     [
         *["03/02/2027", "3/2/27", "2027-02-03", "03.02.2027", "03-Feb-27", "3 February 2027"],
         *["Wed 3rd Feb", "Wednesday, 3 February 2027", "Feb 3, 2027", "3/2 Wed", "03Feb27"],
-        "03-02",
+        *["03-02", "Wed 3.2"],
     ],
 )
 def test_date_spelling(text):

@@ -18,7 +18,9 @@ FURNITURE_PATTERN = re.compile(
     r"|://|^\d+/\d+/\d+,\s\d+:\d\d",
     re.IGNORECASE,
 )
-TOTAL_PATTERN = re.compile(r"(?:hours|hrs|sum|weekly|fortnight\w*|paid)\b", re.IGNORECASE)
+TOTAL_PATTERN = re.compile(
+    r"(?:(?:line|week|wk)\s\w+\s)?(?:hours|hrs|sum|weekly|fortnight\w*|paid)\b", re.IGNORECASE
+)
 HEADING_PATTERN = re.compile(r"\b(?:rotation|rota|roster|duties|shifts)\b", re.IGNORECASE)
 LINE_HEADING_PATTERN = re.compile(
     r"(?:roster\s)?(?:line|week|wk|position|pos)\s?(?:no\.?|number|#)?:?\s?"

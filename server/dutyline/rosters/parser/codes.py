@@ -8,18 +8,20 @@ SPARE = "SPARE"
 CODE_PATTERNS = {
     "RDO": r"rdo\d?|rostered(?:day)?off",
     "ADO": r"ado|(?:accrued|additional|allocated)dayoff",
-    "OFF": r"off|dayoff|offduty|offday|do|o|x+|r|rd|rest|restday|free|nil|none|nw|notworking|nowork"
-    r"|noduty|nwd|ro|wo|noshift|notrostered|bookoff|blank|[bceps]do|dil|toil|dayinlieu|ph|publicholiday",
+    "OFF": r"off|dayoff|off(?:duty|day|roster)|do|o|x+|r|rd|rest|restday|free|nil|none|nw"
+    r"|notworking|nowork|noduty|nwd|ro|wo|noshift|notrostered|bookoff|blank|[bceps]do"
+    r"|dil|toil|dayinlieu|ph|publicholiday",
     "LEAVE": r"al|lsl|lwop|hols?|holidays?|(?:on|annual|longservice|personal)?leave",
     SPARE: r"(?:am|pm|early|late|day)?(?:spare|standby|relief|cover|reserve)"
-    r"(?:am|pm|early|late|duty|shift|driver)?|extra|cov|sp|spr|sb|sby|stby|stdby|rel|res"
+    r"(?:am|pm|early|late|duty|shift|driver|\d)?|extra|cov|sp|spr|sb|sby|stby|stdby|rel|res"
     r"|asreq(?:uired|d)?|ar|asdirected|oncall|avail(?:able)?",
 }
 CODE_PATTERN = re.compile(
     "|".join(f"(?P<{code}>{source})" for code, source in CODE_PATTERNS.items())
 )
 ROUTE_LABEL = re.compile(
-    r"\b(?:(?:routes?|rtes?|rts?|svcs?|via)(?![a-z])|(?:services?|r/)(?=[.:\s]*[a-z]?\d))[.:]*",
+    r"\b(?:(?:routes?|rtes?|rts?|svcs?|via)(?:\(s\))?(?![a-z])"
+    r"|(?:services?|r/)(?=[.:\s]*[a-z]?\d))[.:]*",
     re.IGNORECASE,
 )
 PUNCTUATION = re.compile(r"[\s./()*:-]")

@@ -56,6 +56,7 @@ WEEKDAY_GROUPS = [
     (re.compile(r"\bweekends?\b", re.IGNORECASE), range(5, 7)),
     (re.compile(r"\bdaily\b", re.IGNORECASE), range(7)),
 ]
+DOTTED_DATE = re.compile(r"\b(\d\d?)\.(0?[1-9]|1[0-2])\b")
 DAY_NUMBER = re.compile(r"\d{1,2}(?:st|nd|rd|th)?|(?:week|wk|w)\s?[12ab]", re.IGNORECASE)
 
 
@@ -105,6 +106,11 @@ def parse_day_name(text: str) -> DayName | None:
     if match and (date or not remainder or DAY_NUMBER.fullmatch(remainder)):
         return DayName(get_weekday(match[0]), date)
     return DayName(None, date) if date else None
+
+
+def parse_day_cell(text: str) -> DayName | None:
+    """Parse a day or date column's text, where "Mon 1.2" is a date and not a time."""
+    return parse_day_name(text) or parse_day_name(DOTTED_DATE.sub(r"\1/\2", text))
 
 
 def find_weekdays(text: str) -> list[int]:

@@ -6,11 +6,12 @@ from dataclasses import dataclass, field
 from itertools import groupby
 
 from dutyline.rosters.parser.cells import EMPTY_CELL, Cell
-from dutyline.rosters.parser.codes import ROUTE_LABEL
+from dutyline.rosters.parser.codes import ROUTE_LABEL, is_placeholder
 from dutyline.rosters.parser.dates import (
     DayName,
     PrintedDate,
     find_weekdays,
+    parse_day_cell,
     parse_day_name,
 )
 from dutyline.rosters.parser.locations import expand_yes_or_no
@@ -88,7 +89,7 @@ def read_row_days(table: Table, row: Row, has_unlabelled_routes: bool) -> list[D
     pairs = list(zip(table.columns, row.cells, strict=True))
     day_cells = [get_cell(table, row, role) for role in (Role.DAY, Role.DATE)]
     day_text, date_text = map(get_printed_text, day_cells)
-    names = [parse_day_name(text) or DayName(None, None) for text in (day_text, date_text)]
+    names = [parse_day_cell(text) or DayName(None, None) for text in (day_text, date_text)]
     date = names[1].date or names[0].date
     named_weekdays = [name.weekday for name in names if name.weekday is not None]
     weekdays: Sequence[int | None] = named_weekdays[:1] or find_weekdays(day_text)
@@ -106,7 +107,8 @@ def read_row_days(table: Table, row: Row, has_unlabelled_routes: bool) -> list[D
 
 def read_entry(table: Table, row: Row, has_unlabelled_routes: bool) -> RowEntry:
     label_cell = get_cell(table, row, Role.LINE)
-    entry = RowEntry(table, row, LABEL_PREFIX.sub("", get_printed_text(label_cell)))
+    label = LABEL_PREFIX.sub("", get_printed_text(label_cell))
+    entry = RowEntry(table, row, "" if is_placeholder(label) else label)
     entry.rotation_name = get_printed_text(get_cell(table, row, Role.ROTATION))
     if entry.is_grid:
         entry.days = read_grid_days(table, row, has_unlabelled_routes)

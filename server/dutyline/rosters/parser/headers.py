@@ -11,6 +11,7 @@ from dutyline.rosters.parser.header_columns import build_columns
 from dutyline.rosters.parser.lines import Phrase, TextLine
 from dutyline.rosters.parser.roles import TIME_ROLES, Column, Role
 from dutyline.rosters.parser.titles import (
+    MIN_DAY_COLUMN_COUNT,
     find_day_phrases,
     find_group_phrases,
     find_numbered_days,
@@ -22,6 +23,7 @@ from dutyline.rosters.parser.vocabulary import find_role, is_header_phrase
 MAX_TIER_GAP = 3.0
 MAX_WRAP_GAP = 0.7
 MIN_DISTINCT_ROLE_COUNT = 4
+MAX_SPANNING_TITLE_COUNT = 4
 GROUP_ROLES = {Role.BREAK, Role.SHIFT}
 
 VALUE_PATTERN = re.compile(
@@ -98,6 +100,20 @@ def completes_title(phrase: Phrase, joined_text: str) -> bool:
     return is_header_phrase(phrase.text)
 
 
+def is_sub_title_line(line: TextLine) -> bool:
+    """Recognise the start and finish titles that repeat under a grid's days."""
+    if len(line.phrases) < 2 * MIN_DAY_COLUMN_COUNT or VALUE_PATTERN.search(line.text):
+        return False
+    roles = [find_role(title.text) for title in get_titles(line)]
+    return min(roles.count(Role.START), roles.count(Role.FINISH)) >= MIN_DAY_COLUMN_COUNT
+
+
+def is_between_tiers(line: TextLine, lower: TextLine) -> bool:
+    """Recognise the titles, such as "Line", that are centred between a grid's two tiers."""
+    is_short = len(line.phrases) <= MAX_SPANNING_TITLE_COUNT and not re.search(r"\d", line.text)
+    return is_short and is_sub_title_line(lower) and are_adjacent(line, lower, MAX_WRAP_GAP)
+
+
 def continues_header(
     lines: list[TextLine], title_counts: list[int], start: int, index: int
 ) -> bool:
@@ -109,6 +125,10 @@ def continues_header(
         joined_texts = set(join_vertically(line, below)) - {phrase.text for phrase in below.phrases}
         if any(map(WRAPPED_CODE.fullmatch, joined_texts)):
             return False
+    if is_sub_title_line(line) or any(
+        is_between_tiers(line, below) for below in lines[index + 1 : index + 2]
+    ):
+        return True
     if len(line.phrases) == 1:
         is_enclosed = sum(title_counts[index + 1 : index + 2]) > 1
         is_touching = are_adjacent(lines[index - 1], line, MAX_WRAP_GAP)
@@ -132,6 +152,8 @@ def are_adjacent(upper: TextLine, lower: TextLine, max_gap: float) -> bool:
 
 def is_upper_tier(line: TextLine, lower: TextLine) -> bool:
     """Tell group titles and the tops of wrapped titles from a heading above the table."""
+    if is_between_tiers(line, lower):
+        return True
     is_heading = len(line.phrases) == 1 and " " in line.text and is_table_heading(line.text)
     if is_heading or ":" in line.text or not count_titles(line):
         return False

@@ -15,6 +15,7 @@ from dutyline.rosters.parser.times import (
     TIME_RANGE_PATTERN,
     parse_time,
 )
+from dutyline.rosters.parser.vocabulary import find_role
 
 MIN_MATCH_SHARE = 0.7
 MAX_BREAK_MINUTES = 7 * 60
@@ -133,6 +134,17 @@ def infer_line_role(columns: list[ColumnTexts]) -> None:
         first.role = Role.LINE
 
 
+def demote_rotation_columns(columns: list[ColumnTexts]) -> None:
+    """Leave to inference a "Roster no" column that holds duties, not a rotation or a line."""
+    has_days = any(column.role in (Role.DAY, Role.DATE) for column, _ in columns)
+    for column, texts in columns:
+        if find_role(column.title) is Role.ROTATION and column.role is not Role.DAY:
+            # A rotation or a line repeats on each of its days, or is printed once.
+            is_varied = len(set(texts)) * 2 > max(len(others) for _, others in columns)
+            if are_duties(texts) or (is_varied and (column.role is Role.ROTATION or not has_days)):
+                column.role = Role.UNKNOWN
+
+
 def infer_leading_duty(columns: list[ColumnTexts]) -> None:
     """Read an unknown first column of numbers as the duty, in a duty table or a grid's day."""
     first, texts = columns[0]
@@ -162,6 +174,7 @@ def infer_plain_roles(columns: list[ColumnTexts]) -> None:
     infer_range_roles(columns)
     infer_start_and_finish(columns)
     assign_first_match(columns, Role.DAY, lambda texts: is_mostly(texts, is_day_type))
+    demote_rotation_columns(columns)
     if any(column.role is Role.DAY for column, _ in columns):
         infer_line_role(columns)
     assign_first_match(columns, Role.ROUTES, are_routes)

@@ -5,6 +5,8 @@ from itertools import pairwise
 from dutyline.rosters.parser.roles import TIME_ROLES, Column, Role
 from dutyline.rosters.parser.vocabulary import find_role
 
+OFF_THEN_ON_ROLES = {(Role.BREAK_FINISH, Role.BREAK_START), (Role.BREAK_FINISH, Role.BREAK_FINISH)}
+
 
 def link_break_columns(columns: list[Column]) -> None:
     """Pair a break's two columns, of which a spanning "Meal" title may overlap only one."""
@@ -21,8 +23,8 @@ def link_break_columns(columns: list[Column]) -> None:
             Role.BREAK_FINISH,
         ):
             column.role = Role.BREAK_START
-        elif roles == (Role.BREAK_FINISH, Role.BREAK_START) and not has_break_start:
-            # "Meal off" and "Meal on" say when the driver goes off and on duty.
+        elif roles in OFF_THEN_ON_ROLES and not has_break_start:
+            # "Meal off" and "Meal on" or "Meal back" say when the driver goes off and on duty.
             column.role, following.role = Role.BREAK_START, Role.BREAK_FINISH
 
 

@@ -7,7 +7,12 @@ from itertools import pairwise
 from math import inf
 from typing import Literal, NamedTuple
 
-from dutyline.rosters.parser.dates import WEEKDAY_INITIALS, find_weekdays, parse_day_name
+from dutyline.rosters.parser.dates import (
+    WEEKDAY_INITIALS,
+    find_weekdays,
+    parse_day_cell,
+    parse_day_name,
+)
 from dutyline.rosters.parser.geometry import Rule
 from dutyline.rosters.parser.lines import TextLine
 from dutyline.rosters.parser.roles import VALUE_ROLES, Column, Role, has_day_columns
@@ -80,7 +85,7 @@ def is_key(line: BodyLine, columns: list[Column], key_index: int) -> bool:
     role = columns[key_index].role
     if role in (Role.DAY, Role.DATE):
         is_day_type = len(text.split()) <= 3 and find_weekdays(text)
-        is_known = bool(parse_day_name(text) or is_day_type or text in set(WEEKDAY_INITIALS))
+        is_known = bool(parse_day_cell(text) or is_day_type or text in set(WEEKDAY_INITIALS))
     else:
         is_known = LABEL_PATTERN.fullmatch(text) is not None
     is_label_prefix = text.isalpha() and role is not Role.DUTY and find_role(text) is role

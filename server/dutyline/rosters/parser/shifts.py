@@ -19,6 +19,7 @@ from dutyline.rosters.parser.times import (
 MIN_SHIFT_MINUTES = 45
 MIN_WORKED_MINUTES = 90
 MAX_SHIFT_MINUTES = 16 * 60
+MAX_OVERNIGHT_SHIFT_MINUTES = 13 * 60
 MAX_SIGN_ON_MINUTES = 30 * 60
 
 
@@ -185,7 +186,9 @@ def resolve_shift(values: DayValues) -> Shift:
     breaks = [interval for interval in intervals if interval.span.is_break]
     if len(intervals) - len(breaks) == len(pieces) and sign_on is not None:
         sign_off, breaks = arrange_intervals(values, intervals)
-        if not MIN_SHIFT_MINUTES <= sign_off - sign_on <= MAX_SHIFT_MINUTES:
+        is_overnight = sign_off >= MAX_SIGN_ON_MINUTES
+        max_minutes = MAX_OVERNIGHT_SHIFT_MINUTES if is_overnight else MAX_SHIFT_MINUTES
+        if not MIN_SHIFT_MINUTES <= sign_off - sign_on <= max_minutes:
             values.flag("sign_off", "impossible", pieces[-1].end)
         flag_overlong_breaks(values, breaks, sign_off - sign_on)
     latest_end = (

@@ -6,11 +6,11 @@ from dutyline.rosters.parser.roles import Role
 
 START = (
     r"on|(?:sign|book|clock|log|s)on|starts?|strt|starting|begins?|commence\w*|report\w*|rpt"
-    r"|beg|from|in"
+    r"|beg|from|in|attend|show up|s n"
 )
 FINISH = (
     r"off|(?:sign|book|clock|log|knock|s)off|finish\w*|fin|ends?|ending|ceases?|stops?|to|until|out"
-    r"|fnsh|clear\w*|release\w*|conclu\w*|complet\w*|dismiss\w*"
+    r"|fnsh|clear\w*|release\w*|conclu\w*|complet\w*|dismiss\w*|s f"
 )
 BREAK = r"meals?|breaks?|mealbreak|crib|lunch|tea|recess|interval|brk|mb|m b|rest|split|unpaid"
 LOCATION = r"locations?|locn?|place|where|venue|point|at|site|depot"
@@ -54,6 +54,7 @@ ROLE_PATTERNS = [
     # An imported break is unpaid, so a paid one would reduce the estimate.
     (Role.OTHER, compile_terms(rf"paid (?:{BREAK})")),
     (Role.BREAK_FINISH, compile_terms(r"resume|recommence")),
+    (Role.BREAK_FINISH, compile_terms(BREAK, r"back|return")),
     (Role.BREAK_LOCATION, compile_terms(r"away|outside")),
     (Role.BREAK_LOCATION, compile_terms(BREAK, LOCATION)),
     (Role.BREAK, compile_terms(BREAK, START, FINISH)),
@@ -61,7 +62,7 @@ ROLE_PATTERNS = [
     (Role.BREAK_FINISH, compile_terms(BREAK, FINISH)),
     (Role.BREAK_LENGTH, compile_terms(BREAK, r"duration|dur|length|mins?|minutes|hours|hrs|total")),
     (Role.BREAK, compile_terms(BREAK)),
-    (Role.OTHER, re.compile(rf".*\b(?:{START}|{FINISH}) (?!at$)(?:{LOCATION})\b")),
+    (Role.OTHER, re.compile(rf".*\b(?:{START}|{FINISH}) (?!at(?: \d)?$)(?:{LOCATION})\b")),
     (Role.ROUTES, compile_terms(r"routes?|rtes?|rts?")),
     (Role.START, re.compile(rf"(?:sign |book )?(?:{START}){CLOCK_UNIT}|hours from$")),
     (Role.FINISH, re.compile(rf"(?:sign |book )?(?:{FINISH}){CLOCK_UNIT}|hours to$")),
