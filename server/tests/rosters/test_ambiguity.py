@@ -136,7 +136,11 @@ def test_roster_number_beside_a_line_is_the_duty():
 
 @pytest.mark.parametrize(
     "titles",
-    ["Starts at 1|Ends at 1|Starts at 2|Ends at 2", "Attend|Break out|Break back|S/F"],
+    [
+        "Starts at 1|Ends at 1|Starts at 2|Ends at 2",
+        "Attend|Break out|Break back|S/F",
+        "Commencing|Meal from|Meal to|Finishing",
+    ],
 )
 def test_time_titles_with_a_second_meaning(titles):
     row = parse_table(f"Line|Day|{titles}", "1|Mon|05:30|10:00|10:30|13:30").rows[0]
@@ -167,3 +171,15 @@ def test_unknown_titles_between_header_tiers():
 
 def test_long_shift_that_ends_the_next_morning_is_flagged():
     assert get_reasons(parse_grid_cell("15:56-31:10")) == [("sign_off", "impossible", "31:10")]
+
+
+def test_weekdays_under_a_duration_title_are_the_days():
+    result = parse_table("Line|Day worked|On|Off", "1|Thu|05:30|13:30", "1|Fri|05:30|13:30")
+
+    assert result.first_weekday == 3
+
+
+def test_unlisted_days_are_flagged_when_the_line_has_no_weekdays():
+    rows = parse_table("Line|Duty|On|Off", "1|412|05:30|13:30", "1|413|05:30|13:30").rows
+
+    assert [row.needs_review for row in rows] == [True] * 7

@@ -218,6 +218,7 @@ def test_meal_location(location, expected):
         "370, M30",
         "Services 370 M30",
         "R/ 370 M30",
+        "Lines 370 M30",
         "Route(s): 370 M30",
     ],
 )

@@ -21,7 +21,7 @@ CODE_PATTERN = re.compile(
 )
 ROUTE_LABEL = re.compile(
     r"\b(?:(?:routes?|rtes?|rts?|svcs?|via)(?:\(s\))?(?![a-z])"
-    r"|(?:services?|r/)(?=[.:\s]*[a-z]?\d))[.:]*",
+    r"|(?:services?|lines|r/)(?=[.:\s]*[a-z]?\d))[.:]*",
     re.IGNORECASE,
 )
 PUNCTUATION = re.compile(r"[\s./()*:-]")

@@ -134,6 +134,13 @@ def infer_line_role(columns: list[ColumnTexts]) -> None:
         first.role = Role.LINE
 
 
+def demote_misnamed_day_column(columns: list[ColumnTexts]) -> None:
+    """Leave to inference a column of weekdays whose title, such as "Day worked", misleads."""
+    for column, texts in columns:
+        if column.role in (Role.DURATION, Role.OTHER) and is_mostly(texts, parse_day_name):
+            column.role = Role.UNKNOWN
+
+
 def demote_rotation_columns(columns: list[ColumnTexts]) -> None:
     """Leave to inference a "Roster no" column that holds duties, not a rotation or a line."""
     has_days = any(column.role in (Role.DAY, Role.DATE) for column, _ in columns)
@@ -171,6 +178,7 @@ def infer_from_neighbours(columns: list[ColumnTexts]) -> None:
 
 def infer_plain_roles(columns: list[ColumnTexts]) -> None:
     demote_place_columns(columns)
+    demote_misnamed_day_column(columns)
     infer_range_roles(columns)
     infer_start_and_finish(columns)
     assign_first_match(columns, Role.DAY, lambda texts: is_mostly(texts, is_day_type))

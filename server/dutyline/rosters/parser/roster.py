@@ -23,6 +23,7 @@ MAX_UNREADABLE_SHARE = 0.35
 MAX_POSSIBLE_NAME_SHARE = 0.8
 # Blank days that are rarer than this, relative to coded days off, are omissions.
 MIN_BLANK_DAY_OFF_RATIO = 0.12
+MISSING_DAY = ReviewReason(field="day", problem="missing")
 
 
 def create_row(values: DayValues, weekday: int, duties: DutyIndex, **key: Any) -> ParsedRow:
@@ -108,8 +109,10 @@ def fill_unlisted_days(lines: list[RosterLine], days_per_line: int, first_weekda
     )
     for line in lines:
         is_overlong = max(line.days) >= days_per_line
+        has_guessed_day = any(MISSING_DAY in values.reasons for values in line.days.values())
         for index in range(days_per_line):
-            is_omitted = index not in line.days and index in expected_indexes and lists_days_off
+            is_expected = has_guessed_day or (index in expected_indexes and lists_days_off)
+            is_omitted = index not in line.days and is_expected
             values = line.days.setdefault(index, DayValues())
             if is_omitted or is_overlong:
                 values.flag("day", "conflicting" if is_overlong else "missing")

@@ -5,7 +5,7 @@ import re
 from dutyline.rosters.parser.roles import Role
 
 START = (
-    r"on|(?:sign|book|clock|log|s)on|starts?|strt|starting|begins?|commence\w*|report\w*|rpt"
+    r"on|(?:sign|book|clock|log|s)on|starts?|strt|starting|begins?|commenc\w*|report\w*|rpt"
     r"|beg|from|in|attend|show up|s n"
 )
 FINISH = (
