@@ -5,6 +5,7 @@ import { useLocalMutation, useLocalQuery } from './localQuery';
 import { SCHEDULE_TOPICS, loadSchedule } from './schedule.service';
 import { UserError } from '../api/errors';
 import { useAccount } from '../context/AccountContext';
+import { pickChangedFields } from '../domain/formChanges';
 import { getNeighbourRange } from '../domain/restLimits';
 import { buildShift } from '../domain/shift';
 import { findShiftConflict, reduceOvertime, reviseShift } from '../domain/shiftChanges';
@@ -102,18 +103,23 @@ export async function restoreShift(account, { shift, overtimeEntries }) {
   );
 }
 
-/** Adds `record` to `shift`, or changes it if it has an id. */
-async function saveAttachment(writer, { recordType, shift, record }) {
+/** Adds `record` to `shift`, or saves the fields in which it differs from `initialRecord`. */
+async function saveAttachment(writer, { recordType, shift, record, initialRecord }) {
   await storeShift(writer, shift);
+  if (initialRecord && (await writer.get(recordType, record.id))) {
+    await writer.update(recordType, record.id, pickChangedFields(initialRecord, record));
+    return;
+  }
   const save = record.id ? writer.upsert : writer.create;
   await save(recordType, { ...record, shift_id: shift.id });
 }
 
-export async function saveOvertimeEntry(account, { entry: { shift, overtimeEntries }, record }) {
+export async function saveOvertimeEntry(account, { entry, record, initialRecord }) {
+  const { shift, overtimeEntries } = entry;
   const otherEntries = overtimeEntries.filter(({ id }) => id !== record.id);
   await rejectConflict(account, shift, [...otherEntries, record]);
   await account.store.write((writer) =>
-    saveAttachment(writer, { recordType: 'overtime_entry', shift, record }),
+    saveAttachment(writer, { recordType: 'overtime_entry', shift, record, initialRecord }),
   );
 }
 

@@ -25,6 +25,7 @@ export function AllowanceSheet({ entry: { shift, day }, record, onClose }) {
       recordType: 'allowance',
       shift,
       record: { id: record?.id, name: name.trim(), amount_cents: parseCents(amount) },
+      initialRecord: record,
     });
 
   return (

@@ -69,7 +69,9 @@ export function OvertimeSheet({ entry, record, onClose }) {
         note: record?.note ?? '',
       }}
       validationSchema={overtimeFormSchema}
-      onSave={(values) => saveOvertimeEntry.mutateAsync({ entry, record: parseForm(values) })}
+      onSave={(values) =>
+        saveOvertimeEntry.mutateAsync({ entry, record: parseForm(values), initialRecord: record })
+      }
       onClose={onClose}
     >
       {({ values }) => (

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ShiftDetailScreen } from './ShiftDetailScreen';
 import { parseCents } from '../../domain/input';
@@ -252,5 +252,21 @@ describe('a shift on a public holiday', () => {
       await screen.findByText('Public holiday leave replaces this shift.');
       expect(await store.list('leave_entry')).toMatchObject([{ date: HOLIDAY, paid_minutes }]);
     },
+  );
+});
+
+it('keeps a note that syncs while the overtime sheet is open', async () => {
+  const { store } = await renderShift({ records: overtimeRecords });
+  await pressButton(/^Overtime/);
+  const syncedEntry = { ...overtimeRecords.overtime_entry[0], note: 'Late running' };
+  await act(() => store.write((writer) => writer.cache('overtime_entry', [syncedEntry])));
+
+  await fillField('Minutes', '30');
+  await pressButton('Save overtime');
+
+  await waitFor(async () =>
+    expect(await store.list('overtime_entry')).toMatchObject([
+      { minutes: 30, note: 'Late running' },
+    ]),
   );
 });
