@@ -19,7 +19,7 @@ async function isListening(host, port) {
 /** Resolves with one line that names the first missing prerequisite, or null. */
 export async function findMissingPrerequisite({ apiPort }) {
   if (!fs.existsSync(getServerExecutable('dutyline'))) {
-    return 'The server’s packages are missing: install Poetry 2, then run `poetry -C server install`.';
+    return 'The server’s packages are missing: install Poetry 2, then run `(cd server && poetry install)`.';
   }
   try {
     await runMaintenanceSql(DATABASE_URL, 'SELECT 1');
